@@ -16,6 +16,9 @@ export const profileSchema = z
   .object({id: z.uuid(), email: z.string(), createdAt: timestampSchema, ...profileFields})
   .meta({id: 'Profile'});
 
+export type ProfileInput = z.infer<typeof profileInputSchema>;
+export type Profile = z.infer<typeof profileSchema>;
+
 export const profileEndpoints = {
   getProfile: {
     operationId: 'getProfile',

@@ -1,0 +1,13 @@
+import {Logger as WorkerLogger} from 'graphile-worker';
+import type {Logger} from 'pino';
+
+/** Forwards warnings and errors, without their metadata, which includes job payloads. */
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    if (level === 'error') {
+      logger.error(message);
+    } else if (level === 'warning') {
+      logger.warn(message);
+    }
+  });
+}

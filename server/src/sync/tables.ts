@@ -1,0 +1,3 @@
+export interface SyncTables {
+  tombstones: {userId: string; recordId: string};
+}

@@ -1,0 +1,44 @@
+import {randomBytes} from 'node:crypto';
+import type {TestProject} from 'vitest/node';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  loadDatabaseUrl,
+  queryServer,
+  replaceDatabaseName,
+} from '../../dev/databaseServer.js';
+import {migrateDatabase} from '../../src/database/migrate.js';
+import {createLogger} from '../../src/logger.js';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseUrl: string;
+  }
+}
+
+/** Migrates one template database, which tests copy. Teardown drops it and all of its copies. */
+export async function setup(project: TestProject): Promise<() => Promise<void>> {
+  const templateName = `quoin_test_${randomBytes(4).toString('hex')}`;
+  const templateUrl = replaceDatabaseName(loadDatabaseUrl(), templateName);
+
+  async function dropTestDatabases(): Promise<void> {
+    const rows = await queryServer<{datname: string}>(
+      templateUrl,
+      'select datname from pg_database where starts_with(datname, $1)',
+      [templateName],
+    );
+    for (const {datname} of rows) {
+      await dropDatabase(replaceDatabaseName(templateUrl, datname));
+    }
+  }
+
+  await createDatabaseIfMissing(templateUrl);
+  try {
+    await migrateDatabase(templateUrl, createLogger('error'));
+  } catch (error) {
+    await dropTestDatabases();
+    throw error;
+  }
+  project.provide('templateDatabaseUrl', templateUrl);
+  return dropTestDatabases;
+}

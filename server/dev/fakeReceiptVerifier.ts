@@ -9,12 +9,11 @@ const paidTierSchema = tierSchema.exclude(['none']);
 export function createFakeReceiptVerifier(): ReceiptVerifier {
   return {
     async verifyReceipt({storeToken}, now) {
-      const tier = paidTierSchema.safeParse(/^fake:(\w+):.+$/.exec(storeToken)?.[1]).data;
+      const tier = paidTierSchema.safeParse(/^fake:(\w+):[ -~]+$/.exec(storeToken)?.[1]).data;
       if (tier === undefined) {
         return null;
       }
       return {
-        storeToken,
         replacedStoreToken: null,
         tier,
         status: 'active',

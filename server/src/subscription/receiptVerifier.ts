@@ -4,8 +4,6 @@ export type PaidTier = Exclude<Tier, 'none'>;
 
 /** A subscription as its store reports it. */
 export interface StoreSubscription {
-  /** The store's canonical token, which can differ from the token in the receipt. */
-  storeToken: string;
   /** The token of the purchase that this one replaced in a plan change. */
   replacedStoreToken: string | null;
   tier: PaidTier;

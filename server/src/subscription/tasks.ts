@@ -1,0 +1,64 @@
+import type {CronItem, TaskList} from 'graphile-worker';
+import {z} from 'zod';
+import {enqueueJob} from '../jobs/enqueueJob.js';
+import {receiptSchema} from './endpoints.js';
+import type {SubscriptionDependencies} from './routes.js';
+import {updateSubscription} from './saveSubscription.js';
+
+/** The payload omits `storeToken`, so a job that outlives its account holds no purchase data. */
+const refreshPayloadSchema = z.object({userId: z.uuid(), platform: receiptSchema.shape.platform});
+
+export const subscriptionCronItems: CronItem[] = [
+  {task: 'queueSubscriptionRefreshes', match: '*/15 * * * *', options: {maxAttempts: 1}},
+];
+
+/** A failed refresh leaves its row due, so the next run queues it again. */
+async function queueSubscriptionRefreshes({
+  database,
+  clock,
+}: SubscriptionDependencies): Promise<void> {
+  const dueRows = await database
+    .selectFrom('subscriptions')
+    .select(['userId', 'platform'])
+    .where('nextCheckAt', '<=', clock())
+    .orderBy('nextCheckAt')
+    .execute();
+  for (const payload of dueRows) {
+    await enqueueJob(database, 'refreshSubscription', payload, {
+      jobKey: `refreshSubscription:${payload.userId}:${payload.platform}`,
+      maxAttempts: 3,
+    });
+  }
+}
+
+async function refreshSubscription(
+  {database, clock, receiptVerifier}: SubscriptionDependencies,
+  {userId, platform}: z.infer<typeof refreshPayloadSchema>,
+): Promise<void> {
+  const row = await database
+    .selectFrom('subscriptions')
+    .select(['storeToken', 'tier', 'expiresAt'])
+    .where(expression => expression.and({userId, platform}))
+    .executeTakeFirst();
+  if (row === undefined) {
+    return;
+  }
+
+  const receipt = {platform, storeToken: row.storeToken};
+  const checkedAt = clock();
+  const subscription = (await receiptVerifier.verifyReceipt(receipt, checkedAt)) ?? {
+    replacedStoreToken: null,
+    tier: row.tier,
+    status: 'expired',
+    expiresAt: row.expiresAt,
+  };
+  await updateSubscription(database, {userId, receipt, subscription, checkedAt});
+}
+
+export function createSubscriptionTasks(dependencies: SubscriptionDependencies): TaskList {
+  return {
+    queueSubscriptionRefreshes: () => queueSubscriptionRefreshes(dependencies),
+    refreshSubscription: payload =>
+      refreshSubscription(dependencies, refreshPayloadSchema.parse(payload)),
+  };
+}

@@ -13,10 +13,10 @@ import type {
   StockSeries,
   Subscription,
 } from '../../domain/types';
-import type {components} from '../generated/api';
+import type {ProblemCode} from '../api/ApiError';
 import type {Receipt} from '../interfaces';
 
-export type ProblemCode = components['schemas']['ProblemCode'];
+export type {ProblemCode};
 
 /** An edit or a delete that the server has not accepted. */
 export interface UnsyncedChange {

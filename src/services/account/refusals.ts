@@ -1,0 +1,40 @@
+import type {ProblemCode} from '../api/ApiError';
+import type {Transaction} from './localStore';
+import type {StoredRecord} from './storedRecord';
+import type {Table, Tables} from './tables';
+
+const PLAN_REFUSAL_CODES: (ProblemCode | null)[] = [
+  'subscription_required',
+  'plan_limit_reached',
+  'property_read_only',
+  'tier_required',
+];
+
+export function isPlanRefusal(code: ProblemCode | null): boolean {
+  return PLAN_REFUSAL_CODES.includes(code);
+}
+
+/**
+ * Queues the changes that were refused for a limit, which a tier change or a deletion may have
+ * lifted. Returns whether there were any.
+ */
+export function requeueLimitRefusals(tables: Tables, transaction: Transaction): boolean {
+  const recordTables: Table<StoredRecord<unknown>>[] = [
+    tables.profile,
+    tables.properties,
+    tables.mortgages,
+  ];
+  let hasRequeued = false;
+  for (const table of recordTables) {
+    table.entries.forEach((record, id) => {
+      if (
+        record.syncStatus === 'refused' &&
+        (isPlanRefusal(record.refusalCode) || record.refusalCode === 'mortgage_limit_reached')
+      ) {
+        transaction.setEntry(table, id, {...record, syncStatus: 'pending', refusalCode: null});
+        hasRequeued = true;
+      }
+    });
+  }
+  return hasRequeued;
+}

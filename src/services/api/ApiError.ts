@@ -1,0 +1,29 @@
+import type {components} from '../generated/api';
+
+export type ProblemCode = components['schemas']['ProblemCode'];
+
+const RETRYABLE_CLIENT_STATUSES = [408, 409, 429];
+
+export class ApiError extends Error {
+  /** `null` when there was no response: no network, a timeout or an aborted request. */
+  readonly status: number | null;
+  /** `null` unless the response held problem details. */
+  readonly code: ProblemCode | null;
+
+  constructor(request: string, status: number | null, code: ProblemCode | null) {
+    super(`Request failed: ${request}, status=${status}, code=${code}`);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+  }
+
+  /** Whether the API itself, not a proxy, gave an answer that a retry would repeat. */
+  get isRefusal(): boolean {
+    return (
+      this.code !== null &&
+      this.status !== null &&
+      this.status < 500 &&
+      !RETRYABLE_CLIENT_STATUSES.includes(this.status)
+    );
+  }
+}

@@ -34,7 +34,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table password_reset_codes (
       user_id uuid primary key references users on delete cascade,
-      code_hash text not null,
+      code_hash text not null unique,
       expires_at timestamptz not null
     );
 

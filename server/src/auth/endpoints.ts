@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {Endpoint} from '../http/endpoint.js';
 import {LIMITS} from '../http/limits.js';
 
-const emailSchema = z.email().max(LIMITS.maxTextLength);
+const emailSchema = z.email().max(LIMITS.maxTextLength).toLowerCase();
 const newPasswordSchema = z.string().min(LIMITS.minPasswordLength).max(LIMITS.maxTextLength);
 const refreshTokenBodySchema = z.object({refreshToken: z.string().min(1).max(500)});
 
@@ -13,6 +13,9 @@ export const sessionSchema = z
 export const platformCredentialSchema = z
   .object({provider: z.enum(['apple', 'google']), identityToken: z.string().min(1).max(10_000)})
   .meta({id: 'PlatformCredential'});
+
+export type Session = z.infer<typeof sessionSchema>;
+export type PlatformCredential = z.infer<typeof platformCredentialSchema>;
 
 export const authEndpoints = {
   signUp: {

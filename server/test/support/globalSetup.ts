@@ -7,7 +7,7 @@ import {
   queryServer,
   replaceDatabaseName,
 } from '../../dev/databaseServer.js';
-import {migrateDatabase} from '../../src/database/migrate.js';
+import {prepareDatabase} from '../../src/database/prepareDatabase.js';
 import {createLogger} from '../../src/logger.js';
 
 declare module 'vitest' {
@@ -34,7 +34,7 @@ export async function setup(project: TestProject): Promise<() => Promise<void>> 
 
   await createDatabaseIfMissing(templateUrl);
   try {
-    await migrateDatabase(templateUrl, createLogger('error'));
+    await prepareDatabase(templateUrl, createLogger('error'));
   } catch (error) {
     await dropTestDatabases();
     throw error;

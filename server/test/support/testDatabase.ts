@@ -16,13 +16,18 @@ export interface TestDatabase {
   close(): Promise<void>;
 }
 
-/** Creates an empty, migrated database. The global teardown drops it. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a migrated database without users. The global teardown drops it. */
+export async function createTestDatabaseUrl(): Promise<string> {
   const templateUrl = inject('templateDatabaseUrl');
   const templateName = getDatabaseName(templateUrl);
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(templateUrl, databaseName);
   await createDatabaseIfMissing(databaseUrl, templateName);
+  return databaseUrl;
+}
+
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const databaseUrl = await createTestDatabaseUrl();
   const {database, pool} = connectDatabase(databaseUrl, createLogger('error'));
   return {database, pool, databaseUrl, close: () => pool.end()};
 }

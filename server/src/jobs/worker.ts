@@ -1,0 +1,94 @@
+import {
+  parseCronItems,
+  run,
+  type CronItem,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import type pg from 'pg';
+import type {Logger} from 'pino';
+import {createPool} from '../database/database.js';
+import {createWorkerLogger} from './workerLogger.js';
+
+export interface WorkerOptions {
+  databaseUrl: string;
+  logger: Logger;
+  tasks: TaskList;
+  cronItems: CronItem[];
+  /** A job that stays locked for longer is presumed to belong to a dead process, and runs again. */
+  jobTimeoutMs: number;
+}
+
+const CONCURRENCY = 4;
+const MAX_RECOVERY_INTERVAL_MS = 15_000;
+
+export function createRunnerOptions(pool: pg.Pool, tasks: TaskList, logger: Logger): RunnerOptions {
+  return {
+    pgPool: pool,
+    taskList: tasks,
+    logger: createWorkerLogger(logger),
+    noHandleSignals: true,
+    // Without batching, a lost connection while a job completes is an unhandled rejection, which
+    // ends the process. With it, the runner emits `pool:fatalError` and stops.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  };
+}
+
+/** By itself, graphile-worker unlocks the jobs of a dead process only after four hours. */
+async function unlockTimedOutJobs(pool: pg.Pool, jobTimeoutMs: number): Promise<void> {
+  await pool.query(
+    `select graphile_worker.force_unlock_workers(array(
+       select distinct locked_by from graphile_worker.jobs
+       where locked_at < now() - $1 * interval '1 millisecond'
+     ))`,
+    [jobTimeoutMs],
+  );
+}
+
+/** Runs jobs on a pool of its own. Resolves to a function that finishes running jobs and stops. */
+export async function startWorker(options: WorkerOptions): Promise<() => Promise<void>> {
+  const {databaseUrl, logger, tasks, cronItems, jobTimeoutMs} = options;
+  const pool = createPool({connectionString: databaseUrl, max: CONCURRENCY + 1}, logger);
+  let runner: Runner | undefined;
+
+  async function startRunner(): Promise<void> {
+    const newRunner = await run({
+      ...createRunnerOptions(pool, tasks, logger),
+      concurrency: CONCURRENCY,
+      parsedCronItems: parseCronItems(cronItems),
+    });
+    newRunner.events.once('pool:fatalError', () => {
+      runner = undefined;
+      newRunner.stop().catch((error: unknown) => logger.warn({err: error}, 'Runner stop failed'));
+    });
+    runner = newRunner;
+  }
+
+  async function recover(): Promise<void> {
+    try {
+      await unlockTimedOutJobs(pool, jobTimeoutMs);
+      if (runner === undefined) {
+        await startRunner();
+      }
+    } catch (error) {
+      logger.warn({err: error}, 'Job recovery failed');
+    }
+  }
+
+  await startRunner();
+  let recovery = Promise.resolve();
+  const timer = setInterval(
+    () => {
+      recovery = recovery.then(recover);
+    },
+    Math.min(jobTimeoutMs, MAX_RECOVERY_INTERVAL_MS),
+  );
+
+  return async () => {
+    clearInterval(timer);
+    await recovery;
+    await runner?.stop();
+    await pool.end();
+  };
+}

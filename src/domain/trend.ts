@@ -10,6 +10,7 @@ export interface Trend {
   amounts: Record<TrendMetric, number[]>;
   /** The change over the period, without the purchases that were made within it. */
   change: Record<TrendMetric, number>;
+  hasPurchases: boolean;
 }
 
 /** One property's value and debt in consecutive months. The last entries are today's. */
@@ -103,6 +104,7 @@ function calculateTrendFrom(
   const debts = createMonthlyAmounts(firstMonthIndex, today);
   let valueChange = 0;
   let debtChange = 0;
+  let hasPurchases = false;
 
   for (const holding of holdings) {
     const {property} = holding;
@@ -112,6 +114,7 @@ function calculateTrendFrom(
     addToMonthlyTotals(debts, history.debts);
 
     const isNewPurchase = purchaseMonthIndex >= firstMonthIndex;
+    hasPurchases ||= isNewPurchase;
     valueChange +=
       holding.value - (isNewPurchase ? property.purchasePrice : (history.values[0] ?? 0));
     debtChange +=
@@ -123,6 +126,7 @@ function calculateTrendFrom(
     firstMonthIndex,
     amounts: {value: values, debt: debts, equity: equities},
     change: {value: valueChange, debt: debtChange, equity: valueChange - debtChange},
+    hasPurchases,
   };
 }
 

@@ -79,6 +79,14 @@ describe('compareWithIndex', () => {
     });
   });
 
+  it('rounds the breakdown so that it adds up to the total', () => {
+    const holding = buildPurchase('2027-01-08', {purchaseCosts: 0.5});
+
+    const result = compareWithIndex([holding, holding], SERIES, TODAY)?.result;
+
+    expect(result?.comparedProperties.map(row => row.indexTotal)).toEqual([9_000, 9_001]);
+  });
+
   it('has no result when every property is excluded', () => {
     expect(compareWithIndex([buildPurchase('1999-01-04')], SERIES, TODAY)?.result).toBeNull();
   });

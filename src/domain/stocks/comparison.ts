@@ -1,6 +1,6 @@
 import {getMonthIndex} from '../dates';
 import type {Holding} from '../portfolio';
-import {sumBy} from '../rounding';
+import {roundLineItems, sumBy} from '../rounding';
 import {addToMonthlyTotals, createMonthlyAmounts} from '../trend';
 import type {IsoDate, Property, StockSeries} from '../types';
 import {
@@ -38,6 +38,7 @@ export interface ComparisonSide {
 }
 
 export interface ComparisonResult {
+  /** In whole pounds that add up to the rounded totals. */
   comparedProperties: ComparedProperty[];
   firstMonthIndex: number;
   invested: number;
@@ -47,7 +48,7 @@ export interface ComparisonResult {
   indexSide: ComparisonSide;
 }
 
-export interface StocksComparison {
+export interface StocksComparison extends Pick<StockSeries, 'symbol' | 'sourceName'> {
   firstPriceDate: IsoDate;
   lastPriceDate: IsoDate;
   /** These count on neither side. */
@@ -88,6 +89,8 @@ export function compareWithIndex(
   }
 
   return {
+    symbol: series.symbol,
+    sourceName: series.sourceName,
     firstPriceDate,
     lastPriceDate: lastClose.date,
     excludedProperties,
@@ -133,7 +136,7 @@ function comparePurchases(
   addToMonthlyTotals(indexFlows, [indexTotal]);
 
   return {
-    comparedProperties,
+    comparedProperties: roundBreakdown(comparedProperties),
     firstMonthIndex,
     invested: sumBy(purchases, purchase => purchase.amount),
     equity,
@@ -149,4 +152,16 @@ function comparePurchases(
       annualReturn: calculateMoneyWeightedReturn(indexFlows),
     },
   };
+}
+
+function roundBreakdown(rows: ComparedProperty[]): ComparedProperty[] {
+  const investedAmounts = roundLineItems(rows.map(row => row.invested));
+  const propertyTotals = roundLineItems(rows.map(row => row.propertyTotal));
+  const indexTotals = roundLineItems(rows.map(row => row.indexTotal));
+  return rows.map((row, index) => ({
+    ...row,
+    invested: investedAmounts[index] ?? 0,
+    propertyTotal: propertyTotals[index] ?? 0,
+    indexTotal: indexTotals[index] ?? 0,
+  }));
 }

@@ -6,11 +6,11 @@ export const tierSchema = z.enum(['none', 'starter', 'standard', 'pro']).meta({i
 
 export const subscriptionSchema = z
   .object({
-    tier: tierSchema.describe('The tier that the subscription grants now'),
+    tier: tierSchema,
     status: z.enum(['active', 'grace', 'expired', 'cancelled']),
     expiresAt: timestampSchema.nullable(),
   })
-  .meta({id: 'Subscription'});
+  .meta({id: 'Subscription', description: '`tier` is the tier that the subscription grants now'});
 
 export const receiptSchema = z
   .object({platform: z.enum(['ios', 'android']), storeToken: z.string().min(1).max(2000)})

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Database} from '../database/database.js';
 import {ProblemError} from '../http/ProblemError.js';
 import {lockUser} from '../profile/lockUser.js';
@@ -32,13 +33,7 @@ async function claimStoreToken(
     .onConflict(conflict =>
       conflict
         .columns(['platform', 'storeToken'])
-        .doUpdateSet(expression => ({
-          isReplaced: expression('storeTokenClaims.isReplaced', 'is', true).or(
-            'excluded.isReplaced',
-            'is',
-            true,
-          ),
-        }))
+        .doUpdateSet({isReplaced: sql`store_token_claims.is_replaced or excluded.is_replaced`})
         .where('storeTokenClaims.userId', '=', claim.userId),
     )
     .returningAll()

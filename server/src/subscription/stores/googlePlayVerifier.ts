@@ -22,7 +22,6 @@ const purchaseSchema = z.object({
     z.object({
       productId: z.string(),
       expiryTime: z.coerce.date().optional(),
-      deferredItemReplacement: z.object({}).optional(),
     }),
   ),
 });
@@ -51,27 +50,12 @@ function getStatus({
   }
 }
 
-/**
- * A deferred plan change lists both products. The old one applies until it expires, and the new
- * one has no expiry until then.
- */
-function findCurrentLineItem(
-  {lineItems}: Purchase,
-  now: Date,
-): Purchase['lineItems'][number] | undefined {
-  const latestFirst = lineItems.toSorted(
+function toStoreSubscription(purchase: Purchase): StoreSubscription | null {
+  const status = getStatus(purchase);
+  // A deferred plan change lists both products. The new one has no expiry until it starts.
+  const [lineItem] = purchase.lineItems.toSorted(
     (first, second) => Number(second.expiryTime ?? 0) - Number(first.expiryTime ?? 0),
   );
-  const outgoingItem = latestFirst.find(
-    ({deferredItemReplacement, expiryTime}) =>
-      deferredItemReplacement !== undefined && expiryTime !== undefined && expiryTime > now,
-  );
-  return outgoingItem ?? latestFirst[0];
-}
-
-function toStoreSubscription(purchase: Purchase, now: Date): StoreSubscription | null {
-  const status = getStatus(purchase);
-  const lineItem = findCurrentLineItem(purchase, now);
   const tier = lineItem && findProductTier(lineItem.productId);
   if (tier === undefined || lineItem?.expiryTime === undefined) {
     return null;
@@ -113,7 +97,7 @@ export function createGooglePlayVerifier(config: GooglePlayConfig): ReceiptVerif
         accessTokenCache.clearAccessToken();
       }
       const purchase = await readPurchase(response);
-      return purchase && toStoreSubscription(purchase, now);
+      return purchase && toStoreSubscription(purchase);
     },
   };
 }

@@ -1,0 +1,59 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText} from '../../components/AppText';
+import {HeroStatusBar} from '../../components/layout/HeroStatusBar';
+import {Stack} from '../../components/layout/Stack';
+import {SyncBanner} from '../../components/sync/SyncBanner';
+import {spacing} from '../../constants/theme';
+import {useAppTheme} from '../../hooks/useAppTheme';
+
+interface PaywallLayoutProps extends PropsWithChildren {
+  title: string;
+  toolbarButton: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer: ReactNode;
+}
+
+export function PaywallLayout({
+  title,
+  toolbarButton,
+  footer,
+  children,
+}: PaywallLayoutProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.screen, {backgroundColor: colors.background}]}>
+      <HeroStatusBar />
+      <View style={[styles.toolbar, {backgroundColor: colors.hero, paddingTop: insets.top}]}>
+        {toolbarButton}
+      </View>
+      <ScrollView bounces={false} contentContainerStyle={styles.growing}>
+        <Stack gap={spacing.xs} style={[styles.hero, {backgroundColor: colors.hero}]}>
+          <AppText role="heading" variant="headline" color="onHero">
+            {title}
+          </AppText>
+          <AppText color="onHeroSecondary">{t('paywall.intro')}</AppText>
+        </Stack>
+        <Stack style={[styles.growing, styles.body]}>
+          <SyncBanner />
+          {children}
+        </Stack>
+      </ScrollView>
+      <View style={[styles.footer, {paddingBottom: insets.bottom}]}>{footer}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  growing: {flexGrow: 1},
+  toolbar: {alignItems: 'flex-end', paddingHorizontal: spacing.xs},
+  hero: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xl},
+  body: {padding: spacing.lg},
+  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+});

@@ -79,7 +79,7 @@ export function calculateIncorporation(
   const positions = holdings.flatMap(holding => holding.positions);
   const marketValue = sumBy(holdings, holding => holding.value);
   const pools = calculateRentalPools(ownedHoldings);
-  const taxAsOwned = calculatePortfolioTax(pools, taxpayer, rateTable);
+  const taxAsOwned = calculatePortfolioTax({pools, taxpayer, rateTable});
 
   const {capitalGainsTax} = calculateCapitalGainsTax(
     {
@@ -108,11 +108,11 @@ export function calculateIncorporation(
       calculateAnnualInterest({...position, ratePct: position.ratePct + terms.rateIncreasePct}),
     ),
   };
-  const taxInCompany = calculatePortfolioTax(
-    assignToOwnership(combinePools({...pools, personal: transferredPool}), 'company'),
+  const taxInCompany = calculatePortfolioTax({
+    pools: assignToOwnership(combinePools({...pools, personal: transferredPool}), 'company'),
     taxpayer,
     rateTable,
-  );
+  });
   const annualSaving = taxInCompany.profitAfterTax - taxAsOwned.profitAfterTax;
 
   return {

@@ -1,7 +1,8 @@
 import {addDaysToDate, addMonthsToDate, MONTHS_PER_YEAR} from './dates';
 import {calculateBalance, calculateErc, getErcPct} from './mortgage';
 import {applyShare, type Holding} from './portfolio';
-import {roundLineItems, roundToPounds, sumBy} from './rounding';
+import {roundToPounds, sumBy} from './rounding';
+import {roundLines} from './saleTaxWorking';
 import {applyRate} from './tax/bands';
 import {calculateCapitalGainsTax, type CapitalGainsTaxResult} from './tax/capitalGainsTax';
 import {calculateCompanyGainTax, type CompanyGainResult} from './tax/companyTax';
@@ -73,7 +74,7 @@ function calculateSaleTax(disposal: Disposal, saleDate: IsoDate, context: SaleCo
   if (taxpayer === null) {
     return {kind: 'incomeRequired'};
   }
-  const {totalIncome} = calculatePortfolioTax(pools, taxpayer, rateTable);
+  const {totalIncome} = calculatePortfolioTax({pools, taxpayer, rateTable});
   return {
     kind: 'capitalGainsTax',
     paymentDeadline: addDaysToDate(saleDate, rateTable.capitalGainsTax.paymentDeadlineDays),
@@ -115,11 +116,6 @@ function findErcReduction(mortgages: Mortgage[], saleDate: IsoDate): ErcReductio
   return {lastDate, reducedErc: roundToPounds(reducedErc)};
 }
 
-function roundSaleLines(lines: SaleLine[]): SaleLine[] {
-  const amounts = roundLineItems(lines.map(line => line.amount));
-  return lines.map(({name}, index) => ({name, amount: amounts[index] ?? 0}));
-}
-
 export function calculateSale(terms: SaleTerms, context: SaleContext): SaleResult {
   const {saleDate} = terms;
   const {property, positions} = context.ownedHolding;
@@ -137,7 +133,7 @@ export function calculateSale(terms: SaleTerms, context: SaleContext): SaleResul
   };
   const tax = calculateSaleTax(disposal, saleDate, context);
 
-  const lines = roundSaleLines([
+  const lines = roundLines<SaleLine>([
     {name: 'salePrice', amount: salePrice},
     {name: 'agentFee', amount: -agentFee},
     {name: 'legalCosts', amount: -legalCosts},

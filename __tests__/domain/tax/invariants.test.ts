@@ -69,9 +69,7 @@ function assertForAll<Value>(arbitrary: fc.Arbitrary<Value>, check: (value: Valu
 }
 
 describe('portfolio tax', () => {
-  const portfolioTax = fc
-    .tuple(pools, taxpayer, rateTable)
-    .map(inputs => calculatePortfolioTax(...inputs));
+  const portfolioTax = fc.record({pools, taxpayer, rateTable}).map(calculatePortfolioTax);
 
   it('is finite', () => {
     assertForAll(portfolioTax, result => expect(listNonFiniteNumbers(result)).toEqual([]));

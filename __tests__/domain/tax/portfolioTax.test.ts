@@ -56,7 +56,11 @@ describe('calculatePortfolioTax', () => {
   it('stacks company dividends on top of personal rental profit', () => {
     const pools = {personal: RENTAL, company: RENTAL};
 
-    const result = calculatePortfolioTax(pools, {otherIncome: 31_000}, RATES_2026);
+    const result = calculatePortfolioTax({
+      pools,
+      taxpayer: {otherIncome: 31_000},
+      rateTable: RATES_2026,
+    });
 
     // Income tax 4,146 − credit 2,000 + corporation tax 1,900 + 7,600 of dividends at 35.75%.
     expect(result).toMatchObject({totalTax: 6_763, profitAfterTax: 13_237, totalIncome: 59_100});
@@ -65,13 +69,20 @@ describe('calculatePortfolioTax', () => {
   it('does not set a company loss against personal profit', () => {
     const pools = {personal: RENTAL, company: {...NO_RENTAL, annualCosts: 5_000}};
 
-    expect(calculatePortfolioTax(pools, {otherIncome: 45_000}, RATES_2026).totalTax).toBe(4_946);
+    expect(
+      calculatePortfolioTax({pools, taxpayer: {otherIncome: 45_000}, rateTable: RATES_2026})
+        .totalTax,
+    ).toBe(4_946);
   });
 
   it('shows corporation tax before marginal relief', () => {
     const pools = {personal: NO_RENTAL, company: {...NO_RENTAL, annualRent: 100_000}};
 
-    const {lines} = calculatePortfolioTax(pools, {otherIncome: 0}, RATES_2026);
+    const {lines} = calculatePortfolioTax({
+      pools,
+      taxpayer: {otherIncome: 0},
+      rateTable: RATES_2026,
+    });
 
     expect(lines).toMatchObject({corporationTax: -25_000, marginalRelief: 2_250});
   });
@@ -82,7 +93,9 @@ describe('compareStructures', () => {
     ['personal', {personal: RENTAL, company: NO_RENTAL}],
     ['company', {personal: NO_RENTAL, company: RENTAL}],
   ])('compares both structures when ownership today is %s', (_, pools) => {
-    expect(compareStructures(pools, {otherIncome: 60_000}, RATES_2026)).toMatchObject({
+    expect(
+      compareStructures({pools, taxpayer: {otherIncome: 60_000}, rateTable: RATES_2026}),
+    ).toMatchObject({
       personal: {profitAfterTax: 4_000},
       company: {profitAfterTax: 5_383},
       companyAdvantage: 1_383,

@@ -13,6 +13,12 @@ export type TaxProfile = Pick<ProfileFields, 'otherIncome' | 'taxBand' | 'isScot
 /** A year's amounts, pooled by who owns the properties. */
 export type RentalPools = Record<Ownership, Required<RentalAmounts>>;
 
+export interface TaxScenario {
+  pools: RentalPools;
+  taxpayer: Taxpayer;
+  rateTable: RateTable;
+}
+
 /** Signed whole pounds that add up to `profitAfterTax`. */
 export interface TaxLines {
   profitAfterInterest: number;
@@ -33,15 +39,17 @@ export interface PortfolioTax {
   profitAfterTax: number;
   /** The taxpayer's income from all sources, which decides the rate on a capital gain. */
   totalIncome: number;
-  personal: PersonalTaxResult;
-  company: CompanyTaxResult;
+  personalTax: PersonalTaxResult;
 }
 
 export interface StructureComparison extends Record<Ownership, PortfolioTax> {
   /** Whole pounds a year. Negative when personal ownership leaves more. */
   companyAdvantage: number;
+  /** `null` when both leave the same amount. */
+  betterOwnership: Ownership | null;
 }
 
+export const OWNERSHIPS: readonly Ownership[] = ['personal', 'company'];
 const EMPTY_POOL = {annualRent: 0, annualCosts: 0, annualInterest: 0};
 
 /** Returns `null` until the user has entered an income or chosen a band. */
@@ -107,11 +115,7 @@ function roundTaxLines(personal: PersonalTaxResult, company: CompanyTaxResult): 
 }
 
 /** Calculates the tax that the portfolio adds in a year, whatever its mix of ownership. */
-export function calculatePortfolioTax(
-  pools: RentalPools,
-  taxpayer: Taxpayer,
-  rateTable: RateTable,
-): PortfolioTax {
+export function calculatePortfolioTax({pools, taxpayer, rateTable}: TaxScenario): PortfolioTax {
   // Each step measures its tax against the step before, so the two increments add up exactly.
   const company = calculateCompanyTax({...taxpayer, ...pools.company}, rateTable);
   const personal = calculatePersonalTax(
@@ -141,23 +145,27 @@ export function calculatePortfolioTax(
     totalTax: profitAfterInterest - profitAfterTax,
     profitAfterTax,
     totalIncome: (taxpayer.otherIncome ?? 0) + personal.taxablePropertyProfit + company.dividend,
-    personal,
-    company,
+    personalTax: personal,
   };
 }
 
 /** Compares owning the whole portfolio personally with owning all of it through one company. */
-export function compareStructures(
-  pools: RentalPools,
-  taxpayer: Taxpayer,
-  rateTable: RateTable,
-): StructureComparison {
-  const amounts = combinePools(pools);
-  const personal = calculatePortfolioTax(
-    assignToOwnership(amounts, 'personal'),
-    taxpayer,
-    rateTable,
-  );
-  const company = calculatePortfolioTax(assignToOwnership(amounts, 'company'), taxpayer, rateTable);
-  return {personal, company, companyAdvantage: company.profitAfterTax - personal.profitAfterTax};
+export function compareStructures(scenario: TaxScenario): StructureComparison {
+  const amounts = combinePools(scenario.pools);
+  const personal = calculatePortfolioTax({
+    ...scenario,
+    pools: assignToOwnership(amounts, 'personal'),
+  });
+  const company = calculatePortfolioTax({
+    ...scenario,
+    pools: assignToOwnership(amounts, 'company'),
+  });
+  const companyAdvantage = company.profitAfterTax - personal.profitAfterTax;
+  const betterOwnership = companyAdvantage > 0 ? 'company' : 'personal';
+  return {
+    personal,
+    company,
+    companyAdvantage,
+    betterOwnership: companyAdvantage === 0 ? null : betterOwnership,
+  };
 }

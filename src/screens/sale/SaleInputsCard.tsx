@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {DateField} from '../../components/fields/DateField';
+import {AmountField, PercentField} from '../../components/fields/NumberFields';
+import {Columns} from '../../components/layout/Columns';
+import type {Property} from '../../domain/types';
+import type {SaleForm} from './useSaleForm';
+
+export function SaleInputsCard({
+  form,
+  property,
+}: {
+  form: SaleForm;
+  property: Property;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Card>
+      <Columns>
+        <AmountField label={t('sale.lines.salePrice')} {...form.salePrice.fieldProps} />
+        <DateField label={t('sale.inputs.saleDate')} {...form.dateFieldProps} />
+        <PercentField label={t('sale.lines.agentFee')} {...form.agentFeePct.fieldProps} />
+        <AmountField label={t('sale.lines.legalCosts')} {...form.legalCosts.fieldProps} />
+      </Columns>
+      {property.ownershipSharePct < 100 && (
+        <AppText variant="caption" color="textSecondary">
+          {t('sale.inputs.wholeProperty')}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ResultCard} from '../../components/ResultCard';
+import type {SaleResult} from '../../domain/sale';
+import type {Property} from '../../domain/types';
+import {formatPounds} from '../../utils/format';
+
+interface SaleResultCardProps {
+  property: Property;
+  /** `null` while an input is invalid. */
+  sale: SaleResult | null;
+}
+
+export function SaleResultCard({property, sale}: SaleResultCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {addressLine: address, ownership, ownershipSharePct: share} = property;
+
+  if (sale === null) {
+    return (
+      <ResultCard
+        label={address}
+        value={t('sale.result.invalid')}
+        detail={t('sale.result.invalidDetail')}
+      />
+    );
+  }
+  const isShortfall = sale.netCash < 0;
+  const taxDetail = t(`sale.result.tax.${sale.tax.kind}`);
+  return (
+    <ResultCard
+      label={t(`sale.result.${ownership}.${isShortfall ? 'shortfall' : 'proceeds'}`, {address})}
+      value={formatPounds(Math.abs(sale.netCash))}
+      valueColor={isShortfall ? 'onHeroNegative' : 'onHero'}
+      detail={share < 100 ? `${t('sale.result.share', {share})} · ${taxDetail}` : taxDetail}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollScreen} from '../../components/layout/ScrollScreen';
+import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {usePortfolio} from '../../contexts/PortfolioContext';
+import type {ScreenProps} from '../../navigation/routeTypes';
+import {PropertyChooser} from './PropertyChooser';
+import {SaleCalculator} from './SaleCalculator';
+
+export function SaleScreen({navigation, route}: ScreenProps<'Sale'>): ReactElement {
+  const {t} = useTranslation();
+  const {ownedHoldings} = usePortfolio();
+  const requestedId = route.params?.propertyId;
+
+  if (ownedHoldings.length === 0) {
+    return (
+      <ScrollScreen hasDisclaimer>
+        <NoPropertiesState title={t('sale.empty.title')} message={t('sale.empty.message')} />
+      </ScrollScreen>
+    );
+  }
+
+  const ownedHolding =
+    requestedId === undefined && ownedHoldings.length === 1
+      ? ownedHoldings[0]
+      : ownedHoldings.find(holding => holding.property.id === requestedId);
+  return ownedHolding ? (
+    <SaleCalculator key={ownedHolding.property.id} ownedHolding={ownedHolding} />
+  ) : (
+    <PropertyChooser
+      isRequestedPropertyMissing={requestedId !== undefined}
+      onChoose={propertyId => navigation.push('Sale', {propertyId})}
+    />
+  );
+}

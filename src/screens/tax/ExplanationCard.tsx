@@ -1,0 +1,52 @@
+import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Touchable} from '../../components/Touchable';
+import {MIN_TOUCH_SIZE, spacing} from '../../constants/theme';
+
+interface ExplanationCardProps {
+  title: string;
+  /** A `false` entry is skipped. */
+  paragraphs: (string | false)[];
+}
+
+/** A card that shows only its title until it is pressed. */
+export function ExplanationCard({title, paragraphs}: ExplanationCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Card>
+      <Touchable
+        aria-label={title}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}>
+        <AppText variant="subtitle" style={styles.title}>
+          {title}
+        </AppText>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
+      </Touchable>
+      {isExpanded &&
+        paragraphs.map(
+          paragraph =>
+            paragraph && (
+              <AppText key={paragraph} color="textSecondary">
+                {paragraph}
+              </AppText>
+            ),
+        )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: -spacing.sm,
+  },
+  title: {flex: 1},
+});

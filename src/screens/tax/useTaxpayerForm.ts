@@ -1,0 +1,63 @@
+import {useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {NumberFieldProps} from '../../components/fields/NumberFields';
+import {getTaxpayer} from '../../domain/tax/portfolioTax';
+import type {Taxpayer} from '../../domain/tax/types';
+import type {TaxBand} from '../../domain/types';
+import {allowEmpty, amountField} from '../../domain/validation/fieldSchemas';
+import {useAccountState} from '../../hooks/useAccount';
+import {useNumberInput} from '../../hooks/useNumberInput';
+import {formatAmountInput} from '../../utils/format';
+import {useSaveProfile} from './useSaveProfile';
+
+export interface TaxpayerForm {
+  /** `null` while the income is invalid, or missing without an explicit band. */
+  taxpayer: Taxpayer | null;
+  taxBand: TaxBand;
+  isScottishTaxpayer: boolean;
+  incomeFieldProps: NumberFieldProps;
+}
+
+const incomeField = allowEmpty(amountField, null);
+
+/**
+ * Figures follow the income at each keystroke. The profile stores it only when the user leaves the
+ * field or the screen, so that a half-typed amount is never synced.
+ */
+export function useTaxpayerForm(): TaxpayerForm {
+  const {t} = useTranslation();
+  const saveProfile = useSaveProfile();
+  const storedIncome = useAccountState(state => state.profile?.otherIncome ?? null);
+  const taxBand = useAccountState(state => state.profile?.taxBand ?? 'auto');
+  const isScottishTaxpayer = useAccountState(state => state.profile?.isScottishTaxpayer ?? false);
+  const income = useNumberInput(
+    incomeField,
+    storedIncome === null ? '' : formatAmountInput(storedIncome),
+  );
+  const otherIncome = income.value;
+
+  function saveIncome(): void {
+    if (otherIncome !== undefined && otherIncome !== storedIncome) {
+      saveProfile({otherIncome});
+    }
+  }
+
+  const saveIncomeOnUnmount = useEffectEvent(saveIncome);
+  useEffect(() => () => saveIncomeOnUnmount(), []);
+
+  const taxpayer =
+    otherIncome === undefined ? null : getTaxpayer({otherIncome, taxBand, isScottishTaxpayer});
+  const missingIncomeMessage = taxpayer === null ? t('tax.inputs.incomeRequired') : undefined;
+  return {
+    taxpayer,
+    taxBand,
+    isScottishTaxpayer,
+    incomeFieldProps: {
+      ...income.fieldProps,
+      label: t('tax.inputs.otherIncome'),
+      hint: missingIncomeMessage,
+      error: income.fieldProps.error ?? (income.isEdited ? missingIncomeMessage : undefined),
+      onBlur: saveIncome,
+    },
+  };
+}

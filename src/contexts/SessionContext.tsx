@@ -1,4 +1,3 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {TFunction} from 'i18next';
 import {useEffect, useMemo, useState, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -36,12 +35,11 @@ function formatNotice(t: TFunction, notice: SessionNotice): string {
   return t(`sync.notices.${notice.type}`);
 }
 
-/** Restores the stored session on mount. Requires the services, toast and query client providers. */
+/** Restores the stored session on mount. Syncs on each return to the foreground. */
 export function SessionProvider({children}: PropsWithChildren): ReactElement {
   const {t} = useTranslation();
   const {showToast} = useToast();
   const services = useServices();
-  const queryClient = useQueryClient();
   const [session] = useState(() =>
     createSession(services, notice => showToast(formatNotice(t, notice))),
   );
@@ -61,12 +59,8 @@ export function SessionProvider({children}: PropsWithChildren): ReactElement {
         void account.actions.synchronise();
       }
     });
-    return () => {
-      appStateSubscription.remove();
-      // Cached responses belong to the user who requested them.
-      queryClient.clear();
-    };
-  }, [account, queryClient]);
+    return () => appStateSubscription.remove();
+  }, [account]);
 
   const value = useMemo(() => ({...session.actions, status, account}), [session, status, account]);
   return <SessionContext value={value}>{children}</SessionContext>;

@@ -50,7 +50,6 @@ export type SessionServices = Pick<
   | 'httpAdapter'
   | 'keyValueStorage'
   | 'networkMonitor'
-  | 'notificationScheduler'
   | 'tokenStorage'
 >;
 
@@ -112,12 +111,11 @@ export function createSession(
         return state.getState().status;
       }
       await clearDeviceSession(services, tokens.userId, {keepData: reason === 'refreshRefused'});
-      // Neither failure may keep the user signed in. A token that is not revoked expires unused.
-      void Promise.allSettled([
-        services.notificationScheduler.replaceNotifications([]),
-        reason === 'signedOut' &&
-          sendAuthRequest(httpClient, '/auth/logout', {refreshToken: tokens.refreshToken}),
-      ]);
+      if (reason === 'signedOut') {
+        // Signing out works offline. A token that cannot be revoked expires unused.
+        const {refreshToken} = tokens;
+        sendAuthRequest(httpClient, '/auth/logout', {refreshToken}).catch(() => undefined);
+      }
       return 'signedOut';
     });
   }

@@ -1,0 +1,313 @@
+import {buildId, buildMortgage, buildProperty} from '../../../test/builders';
+import {flushPromises} from '../../../test/device';
+import {deleteMortgage, deleteProperty} from '../../../test/server/serverState';
+import {getRents, getSyncStatuses, saveProperty, startScenario} from '../../../test/syncScenario';
+
+const PUT_PROPERTY = `PUT /properties/${buildId(1)}`;
+const mortgage = buildMortgage();
+
+describe('sending an edit', () => {
+  it('sends it without waiting for another trigger', async () => {
+    const {device, account} = await startScenario();
+
+    await saveProperty(device, {monthlyRent: 1100});
+
+    expect(getRents(account)).toEqual([1100]);
+    expect(getSyncStatuses(device)).toEqual([]);
+  });
+
+  it('sends a profile edit like any record', async () => {
+    const {device, account} = await startScenario();
+    await device.setConnected(false);
+    await device.actions.updateProfile({otherIncome: 48_000});
+
+    await device.setConnected(true);
+
+    expect(account.profile.otherIncome).toBe(48_000);
+  });
+
+  it('sends only the latest of several offline edits', async () => {
+    const {device, server} = await startScenario();
+    await device.setConnected(false);
+    await saveProperty(device, {monthlyRent: 1100});
+    await saveProperty(device, {monthlyRent: 1200});
+
+    await device.setConnected(true);
+
+    expect(server.getRequests('PUT')).toMatchObject([{body: {monthlyRent: 1200}}]);
+  });
+
+  it('sends a property before its mortgage', async () => {
+    const {device, server} = await startScenario({properties: []});
+    await device.actions.importRecords({properties: [buildProperty()], mortgages: [mortgage]});
+
+    await flushPromises();
+
+    expect(server.getRequests('PUT').map(({requestLine}) => requestLine)).toEqual([
+      PUT_PROPERTY,
+      `PUT /mortgages/${mortgage.id}`,
+    ]);
+  });
+
+  it('holds a mortgage back while its property is in backoff', async () => {
+    const {device, server} = await startScenario({properties: []});
+    server.injectFault({request: PUT_PROPERTY, status: 500});
+    await device.actions.importRecords({properties: [buildProperty()], mortgages: [mortgage]});
+
+    await flushPromises();
+
+    expect(server.getRequests('PUT /mortgages')).toEqual([]);
+  });
+
+  it('keeps a second edit that is made while the first is in flight', async () => {
+    const {device, server, account} = await startScenario();
+    server.injectFault({request: PUT_PROPERTY, delayMs: 3000, count: 2});
+    await saveProperty(device, {monthlyRent: 1100});
+    await saveProperty(device, {monthlyRent: 1200});
+
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(getRents(device)).toEqual([1200]);
+    expect(getSyncStatuses(device)).toEqual(['pending']);
+    expect(getRents(account)).toEqual([1200]);
+  });
+
+  it('does not apply the refusal of a first edit to a second', async () => {
+    const {device, server, account} = await startScenario();
+    server.injectFault({request: PUT_PROPERTY, status: 400, delayMs: 3000});
+    await saveProperty(device, {monthlyRent: 1100});
+    await saveProperty(device, {monthlyRent: 1200});
+
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(getRents(account)).toEqual([1200]);
+  });
+
+  it('resends an edit whose response was lost, without a notice', async () => {
+    const {device, server} = await startScenario();
+    server.injectFault({request: PUT_PROPERTY, dropResponse: true});
+    await saveProperty(device, {monthlyRent: 1100});
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getSyncStatuses(device)).toEqual([]);
+    expect(device.notices).toEqual([]);
+  });
+});
+
+describe('last write wins', () => {
+  it('adopts the stored record after a stale PUT, and tells the user', async () => {
+    const {device, addDevice} = await startScenario();
+    const otherDevice = await addDevice();
+    await device.setConnected(false);
+    await saveProperty(device, {monthlyRent: 1100});
+    await jest.advanceTimersByTimeAsync(60_000);
+    await saveProperty(otherDevice, {monthlyRent: 1200});
+
+    await device.setConnected(true);
+
+    expect(getRents(device)).toEqual([1200]);
+    expect(device.notices).toEqual([{type: 'editedElsewhere', labels: ['14 Albion Street']}]);
+  });
+
+  it('lets a later edit beat one from a device whose clock is an hour fast', async () => {
+    const {device, addDevice, account} = await startScenario();
+    const fastDevice = await addDevice(3_600_000);
+    await fastDevice.setConnected(false);
+    await saveProperty(fastDevice, {monthlyRent: 1100});
+    await jest.advanceTimersByTimeAsync(60_000);
+    await saveProperty(device, {monthlyRent: 1200});
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    await fastDevice.setConnected(true);
+
+    expect(getRents(account)).toEqual([1200]);
+  });
+
+  it('corrects the clock with the stored offset after an offline restart', async () => {
+    const {addDevice} = await startScenario();
+    const slowDevice = await addDevice(-3_600_000);
+    await slowDevice.setConnected(false);
+    await slowDevice.restart();
+
+    await saveProperty(slowDevice, {monthlyRent: 1100});
+
+    expect(slowDevice.state.properties[0]?.updatedAt).toBe('2027-01-10T12:00:00.000Z');
+  });
+
+  it('stamps an edit later than the record that it replaces', async () => {
+    const {device} = await startScenario({
+      properties: [buildProperty({updatedAt: '2027-01-10T12:30:00.000Z'})],
+    });
+    await device.setConnected(false);
+
+    await saveProperty(device, {monthlyRent: 1100});
+
+    expect(device.state.properties[0]?.updatedAt).toBe('2027-01-10T12:30:00.001Z');
+  });
+
+  it('stamps an edit once, however late it is sent', async () => {
+    const {device, server} = await startScenario();
+    await device.setConnected(false);
+    await saveProperty(device, {monthlyRent: 1100});
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    await device.setConnected(true);
+
+    expect(server.getRequests('PUT')).toMatchObject([
+      {body: {updatedAt: '2027-01-10T12:00:00.000Z'}},
+    ]);
+  });
+});
+
+describe('a delete', () => {
+  it('hides the mortgages of a property before it is sent', async () => {
+    const {device} = await startScenario({mortgages: [mortgage]});
+    await device.setConnected(false);
+
+    await device.actions.deleteProperty(buildId(1));
+
+    expect(device.state).toMatchObject({properties: [], mortgages: []});
+  });
+
+  it("drops the unsent edits of the property's mortgages without a notice", async () => {
+    const {device, server} = await startScenario({mortgages: [mortgage]});
+    await device.setConnected(false);
+    await device.actions.saveMortgage(mortgage.id, {...mortgage, balance: 140_000});
+    await device.actions.deleteProperty(buildId(1));
+
+    await device.setConnected(true);
+
+    expect(server.getRequests('PUT')).toEqual([]);
+    expect(device.notices).toEqual([]);
+  });
+
+  it('reaches a record whose creation was stored but never acknowledged', async () => {
+    const {device, server, account} = await startScenario({properties: []});
+    server.injectFault({request: PUT_PROPERTY, dropResponse: true});
+    await saveProperty(device, {});
+
+    await device.actions.deleteProperty(buildId(1));
+    await flushPromises();
+
+    expect(account.properties.size).toBe(0);
+  });
+
+  it('wins over a later offline edit on another device, which tells its user', async () => {
+    const {device, addDevice, account} = await startScenario();
+    const offlineDevice = await addDevice();
+    await offlineDevice.setConnected(false);
+    await device.actions.deleteProperty(buildId(1));
+    await jest.advanceTimersByTimeAsync(60_000);
+    await saveProperty(offlineDevice, {monthlyRent: 1100});
+
+    await offlineDevice.setConnected(true);
+
+    expect(account.properties.size).toBe(0);
+    expect(offlineDevice.state).toMatchObject({properties: [], unsyncedChanges: []});
+    expect(offlineDevice.notices).toEqual([
+      {type: 'deletedElsewhere', labels: ['14 Albion Street']},
+    ]);
+  });
+
+  it.each([
+    ['mortgage', deleteMortgage, mortgage.id],
+    ['property', deleteProperty, mortgage.propertyId],
+  ])(
+    'of the %s elsewhere removes an edited mortgage, and tells the user',
+    async (_name, deleteRecord, id) => {
+      const {device, account} = await startScenario({mortgages: [mortgage]});
+      deleteRecord(account, id);
+
+      await device.actions.saveMortgage(mortgage.id, {...mortgage, balance: 140_000});
+      await flushPromises();
+
+      expect(device.state.mortgages).toEqual([]);
+      expect(device.notices).toEqual([{type: 'deletedElsewhere', labels: ['Example Bank']}]);
+    },
+  );
+});
+
+describe('backoff', () => {
+  it.each([409, 429, 500, 503])(
+    'keeps an edit queued after a %i and sends it a second later',
+    async status => {
+      const {device, server, account} = await startScenario();
+      server.injectFault({request: PUT_PROPERTY, status});
+      await saveProperty(device, {monthlyRent: 1100});
+      expect(getSyncStatuses(device)).toEqual(['pending']);
+
+      await jest.advanceTimersByTimeAsync(1000);
+
+      expect(getRents(account)).toEqual([1100]);
+    },
+  );
+
+  it('keeps an edit queued after a timeout', async () => {
+    const {device, server} = await startScenario();
+    server.injectFault({request: PUT_PROPERTY, delayMs: 10_001});
+    await saveProperty(device, {monthlyRent: 1100});
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(device.state.connection).toBe('offline');
+    expect(getSyncStatuses(device)).toEqual(['pending']);
+  });
+
+  it('doubles the delay: attempts at 0, 1, 3, 7 and 15 seconds', async () => {
+    const {device, server} = await startScenario();
+    server.injectFault({request: PUT_PROPERTY, status: 500, count: Infinity});
+    await saveProperty(device, {monthlyRent: 1100});
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(server.getRequests('PUT')).toHaveLength(5);
+  });
+
+  it('sends another record while one is in backoff', async () => {
+    const {device, server, account} = await startScenario();
+    server.injectFault({request: PUT_PROPERTY, status: 500, count: Infinity});
+    await saveProperty(device, {monthlyRent: 1100});
+
+    await saveProperty(device, {id: buildId(2), monthlyRent: 900});
+
+    expect(getRents(account)).toEqual([1000, 900]);
+    expect(server.getRequests(PUT_PROPERTY)).toHaveLength(1);
+  });
+
+  it('lets other records overtake one that always times out', async () => {
+    const {device, server, account} = await startScenario({properties: []});
+    server.injectFault({request: PUT_PROPERTY, status: 504, count: Infinity});
+    await device.actions.importRecords({
+      properties: [buildProperty(), buildProperty({id: buildId(2), monthlyRent: 900})],
+      mortgages: [],
+    });
+
+    await jest.advanceTimersByTimeAsync(300_000);
+
+    expect(getRents(account)).toEqual([900]);
+  });
+
+  it('stops the push at the first sign that the server is down', async () => {
+    const {device, server} = await startScenario({properties: []});
+    server.injectFault({status: 503, count: Infinity});
+    await device.actions.importRecords({
+      properties: [buildProperty(), buildProperty({id: buildId(2)})],
+      mortgages: [],
+    });
+
+    await flushPromises();
+
+    expect(server.requests).toHaveLength(1);
+  });
+
+  it('ends on a manual sync', async () => {
+    const {device, server, account} = await startScenario();
+    server.injectFault({request: PUT_PROPERTY, status: 500});
+    await saveProperty(device, {monthlyRent: 1100});
+
+    await device.actions.synchronise();
+
+    expect(getRents(account)).toEqual([1100]);
+  });
+});

@@ -1,0 +1,122 @@
+import {PROPERTY_FIELD_NAMES} from '../validation/propertySchema';
+import {countRecognisedHeaders} from './columns';
+import type {FieldReadings, RowReader, RowReading} from './rowReader';
+import type {Sheet, SheetRow} from './sheet';
+import {normaliseWords} from './textCells';
+
+const SUMMARY_LABEL = /^(grand |sub ?|portfolio )?(totals?|averages?|sum)\b/i;
+const CASH_PURCHASE_LENDER = /^(cash( purchase| buyer)?|no mortgage|unencumbered|mortgage.free)$/i;
+const MINIMUM_HEADER_COUNT = 2;
+
+/** The rows of one property. */
+export interface RowGroup {
+  firstRowNumber: number;
+  rows: RowReading[];
+  mortgageRows: RowReading[];
+  /** Rows with more cells than the header, whose values may be under the wrong columns. */
+  misalignedRowNumbers: number[];
+}
+
+export interface SkippedRow {
+  rowNumber: number;
+  /** `repeated`: the same property and mortgage as an earlier row. */
+  reason: 'notProperty' | 'repeated';
+}
+
+/** Two properties are the same when their keys are equal. */
+export function getAddressKey(address: {addressLine: string; postcode: string}): string {
+  return `${address.postcode}|${normaliseWords(address.addressLine)}`;
+}
+
+/** Recognises a totals row, with or without a label, and a header that is printed again. */
+function isSummaryRow({cells}: SheetRow, {fields}: RowReading): boolean {
+  if (countRecognisedHeaders(cells) > Math.max(MINIMUM_HEADER_COUNT, cells.length / 2)) {
+    return true;
+  }
+  const isLabelled = cells.some(cell => SUMMARY_LABEL.test(cell));
+  const hasPostcode = /\d/.test(fields.postcode?.cellText ?? '');
+  const hasName = Boolean(fields.addressLine ?? fields.lender);
+  return !hasPostcode && !fields.purchaseDate?.value && (isLabelled || !hasName);
+}
+
+function hasMortgage({balance, lender, ratePct}: FieldReadings): boolean {
+  if (balance) {
+    return balance.value !== '0';
+  }
+  return lender ? !CASH_PURCHASE_LENDER.test(lender.cellText) : Number(ratePct?.value) > 0;
+}
+
+function getRowSignature({fields}: RowReading): string {
+  const {addressLine: _addressLine, ...otherFields} = fields;
+  return JSON.stringify(
+    Object.entries(otherFields).map(([name, field]) => [name, field.value ?? field.cellText]),
+  );
+}
+
+/** An unquoted comma, as in £1,055, adds a cell. A delimiter that ends every row does not count. */
+function createAlignmentCheck({headers, rows}: Sheet): (row: SheetRow) => boolean {
+  const isEveryRowLonger = rows.every(row => row.cells.length > headers.length);
+  return ({cells}) =>
+    isEveryRowLonger ? cells.slice(headers.length).some(Boolean) : cells.length > headers.length;
+}
+
+/** Merged cells export as empty, so a further mortgage may have no property cells, or no postcode. */
+function continuesGroup({fields}: RowReading, group: RowGroup): boolean {
+  return fields.addressLine
+    ? !fields.postcode && fields.addressLine.value === group.rows[0]?.fields.addressLine?.value
+    : PROPERTY_FIELD_NAMES.every(name => !fields[name]);
+}
+
+function getGroupKey({fields, rowNumber}: RowReading): string {
+  const addressLine = fields.addressLine?.value;
+  return addressLine
+    ? getAddressKey({addressLine, postcode: fields.postcode?.value ?? ''})
+    : String(rowNumber);
+}
+
+/** Collects the rows of each property, in the order of the file. */
+export function groupRows(
+  sheet: Sheet,
+  reader: RowReader,
+): {groups: RowGroup[]; skippedRows: SkippedRow[]} {
+  const groupByKey = new Map<string, RowGroup>();
+  const signatures = new Set<string>();
+  const skippedRows: SkippedRow[] = [];
+  const isMisaligned = createAlignmentCheck(sheet);
+  let previousKey = '';
+
+  for (const sheetRow of sheet.rows) {
+    const {rowNumber} = sheetRow;
+    const row = reader.readRow(sheetRow);
+    if (isSummaryRow(sheetRow, row)) {
+      skippedRows.push({rowNumber, reason: 'notProperty'});
+      continue;
+    }
+    const previousGroup = groupByKey.get(previousKey);
+    const key =
+      previousGroup && continuesGroup(row, previousGroup) ? previousKey : getGroupKey(row);
+    const signature = `${key}|${getRowSignature(row)}`;
+    previousKey = key;
+    if (signatures.has(signature)) {
+      skippedRows.push({rowNumber, reason: 'repeated'});
+      continue;
+    }
+    signatures.add(signature);
+
+    const group = groupByKey.get(key) ?? {
+      firstRowNumber: rowNumber,
+      rows: [],
+      mortgageRows: [],
+      misalignedRowNumbers: [],
+    };
+    groupByKey.set(key, group);
+    group.rows.push(row);
+    if (hasMortgage(row.fields)) {
+      group.mortgageRows.push(row);
+    }
+    if (isMisaligned(sheetRow)) {
+      group.misalignedRowNumbers.push(rowNumber);
+    }
+  }
+  return {groups: [...groupByKey.values()], skippedRows};
+}

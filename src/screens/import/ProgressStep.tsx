@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {FooterBar} from '../../components/layout/FooterBar';
+import {ScrollScreen} from '../../components/layout/ScrollScreen';
+import {LineItem} from '../../components/LineItem';
+import {ProgressBar} from '../../components/ProgressBar';
+import {StateMessage} from '../../components/StateMessage';
+import type {ImportRecords} from '../../domain/import/preview';
+import {useAccountState} from '../../hooks/useAccount';
+import {useReminderPermissionRequest} from '../../hooks/useReminders';
+import {useToday} from '../../hooks/useToday';
+import type {ScreenProps} from '../../navigation/routeTypes';
+
+interface SyncProgress {
+  /** The properties that the server holds together with all their mortgages. */
+  syncedCount: number;
+  stage: 'sending' | 'waiting' | 'partlyRefused' | 'finished';
+}
+
+function useSyncProgress({properties, mortgages}: ImportRecords): SyncProgress {
+  const unsyncedChanges = useAccountState(state => state.unsyncedChanges);
+  const isOnline = useAccountState(state => state.connection === 'online');
+  const propertyIdByRecordId = new Map([
+    ...properties.map(({id}) => [id, id] as const),
+    ...mortgages.map(({id, propertyId}) => [id, propertyId] as const),
+  ]);
+  const changes = unsyncedChanges.filter(change => propertyIdByRecordId.has(change.recordId));
+  const syncedCount =
+    properties.length -
+    new Set(changes.map(change => propertyIdByRecordId.get(change.recordId))).size;
+
+  if (changes.some(change => change.syncStatus === 'pending')) {
+    return {syncedCount, stage: isOnline ? 'sending' : 'waiting'};
+  }
+  return {syncedCount, stage: changes.length > 0 ? 'partlyRefused' : 'finished'};
+}
+
+export function ProgressStep({records}: {records: ImportRecords}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
+  const today = useToday();
+  const requestReminderPermission = useReminderPermissionRequest();
+  const {syncedCount, stage} = useSyncProgress(records);
+  const propertyCount = records.properties.length;
+
+  function openDashboard(): void {
+    navigation.popTo('Tabs', {screen: 'Dashboard'});
+    if (records.mortgages.some(({fixEnd}) => fixEnd !== null && fixEnd > today)) {
+      void requestReminderPermission();
+    }
+  }
+
+  return (
+    <>
+      <ScrollScreen>
+        <StateMessage
+          icon={stage === 'finished' ? 'check' : 'cloud-upload-outline'}
+          title={t('import.progress.title', {count: propertyCount})}
+          message={t(`import.progress.${stage}`)}>
+          <Card>
+            <LineItem
+              label={t('import.progress.label')}
+              value={t('import.progress.count', {syncedCount, propertyCount})}
+            />
+            <ProgressBar fraction={syncedCount / propertyCount} />
+          </Card>
+        </StateMessage>
+      </ScrollScreen>
+      <FooterBar>
+        <Button label={t('import.progress.viewPortfolio')} onPress={openDashboard} />
+      </FooterBar>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {HeroTiles} from '../../components/HeroTiles';
+import {FooterBar} from '../../components/layout/FooterBar';
+import {ListScreen} from '../../components/layout/ListScreen';
+import {ScrollScreen} from '../../components/layout/ScrollScreen';
+import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {Notice} from '../../components/Notice';
+import {ResultCard} from '../../components/ResultCard';
+import {usePortfolio} from '../../contexts/PortfolioContext';
+import {calculateSchedule} from '../../domain/schedule/schedule';
+import {writeScheduleCsv} from '../../domain/schedule/scheduleCsv';
+import {useCsvShare} from '../../hooks/useCsvShare';
+import {useToday} from '../../hooks/useToday';
+import {formatDate, formatPercent, formatPounds} from '../../utils/format';
+import {describeLenderCover, ScheduleCard} from './ScheduleCard';
+
+export function ScheduleScreen(): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {isSharing, shareCsv} = useCsvShare();
+  const schedule = calculateSchedule(usePortfolio().holdings);
+  const {holdings, totals} = schedule;
+
+  if (holdings.length === 0) {
+    return (
+      <ScrollScreen>
+        <NoPropertiesState title={t('schedule.emptyTitle')} message={t('schedule.emptyMessage')} />
+      </ScrollScreen>
+    );
+  }
+
+  const header = (
+    <>
+      <ResultCard
+        label={t('schedule.summaryLabel', {count: holdings.length})}
+        value={formatPounds(totals.value)}
+        detail={t('schedule.summaryDetail', {
+          debt: formatPounds(totals.debt),
+          date: formatDate(today),
+        })}>
+        <HeroTiles
+          tiles={[
+            {label: t('schedule.ltv'), value: formatPercent(totals.ltv)},
+            {label: t('schedule.rent'), value: formatPounds(totals.monthlyRent)},
+            {label: t('schedule.cover'), value: describeLenderCover(t, totals)},
+          ]}
+        />
+      </ResultCard>
+      {holdings.some(({property}) => property.ownershipSharePct < 100) && (
+        <Notice message={t('schedule.wholeAmounts')} />
+      )}
+      {holdings.some(({valuation}) => valuation.isPending) && (
+        <Notice tone="warning" icon="timer-sand" message={t('schedule.valuing')} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ListScreen
+        layout="cards"
+        items={holdings}
+        getKey={({property}) => property.id}
+        renderItem={holding => <ScheduleCard holding={holding} />}
+        header={header}
+        footer={
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('schedule.coverNote')}
+          </AppText>
+        }
+        hasDisclaimer
+      />
+      <FooterBar>
+        <Button
+          icon="export-variant"
+          label={t('schedule.share')}
+          isLoading={isSharing}
+          onPress={() =>
+            shareCsv(`portfolio-schedule-${today}.csv`, writeScheduleCsv(schedule, today))
+          }
+        />
+      </FooterBar>
+    </>
+  );
+}

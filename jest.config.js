@@ -3,9 +3,12 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/__tests__'],
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/setup.ts'],
-  transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|uuid|d3-[^/]*|internmap)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@notifee|@invertase|uuid|d3-[^/]*|internmap)/)',
   ],
   // With a cold transform cache, the first whole-app test of a file compiles every screen.
   testTimeout: 120_000,

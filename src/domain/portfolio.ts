@@ -1,6 +1,6 @@
 import {MONTHS_PER_YEAR} from './dates';
 import {calculateMortgagePosition, type MortgagePosition} from './mortgage';
-import {sumBy} from './rounding';
+import {roundLineItems, sumBy} from './rounding';
 import type {IsoDate, MarketValuation, Mortgage, PriceIndexSeries, Property} from './types';
 import {calculateValuation, selectCurrentEvidence, type Valuation} from './valuation';
 
@@ -85,6 +85,12 @@ export function calculateTotals(holdings: readonly Figures[]): Figures {
     monthlyPayment: sumBy(holdings, holding => holding.monthlyPayment),
     monthlyInterest: sumBy(holdings, holding => holding.monthlyInterest),
   });
+}
+
+/** Returns whole pounds in which `equity` is exactly `value` less `debt`. */
+export function roundEquityLines(figures: Figures): Pick<Figures, 'value' | 'debt' | 'equity'> {
+  const [value = 0, negatedDebt = 0] = roundLineItems([figures.value, -figures.debt]);
+  return {value, debt: Math.abs(negatedDebt), equity: value + negatedDebt};
 }
 
 function createHolding(

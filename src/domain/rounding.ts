@@ -7,6 +7,10 @@ export function roundToPounds(amount: number): number {
   return Math.sign(amount) * Math.round(Math.abs(amount)) + 0;
 }
 
+export function roundToPence(amount: number): number {
+  return roundToPounds(amount * 100) / 100;
+}
+
 /**
  * Rounds signed `amounts` to whole pounds that add up to their rounded total. Any difference goes
  * to the amounts with the largest rounding errors, so a whole amount never changes.

@@ -1,6 +1,6 @@
 import {getMonthIndex} from './dates';
 import {sumBy} from './rounding';
-import type {IsoDate, MarketValuation, PriceIndexSeries, Property} from './types';
+import type {IsoDate, IsoTimestamp, MarketValuation, PriceIndexSeries, Property} from './types';
 
 const REGISTRY_WEIGHT = 0.45;
 const EPC_WEIGHT = 0.35;
@@ -9,7 +9,7 @@ const MINIMUM_RANGE = 0.05;
 const HIGH_CONFIDENCE_SPREAD = 0.1;
 export const DISAGREEMENT_SPREAD = 0.5;
 /** About 80% of sale prices fall within these multiples. See docs/valuation-accuracy.md. */
-const LIKELY_RANGE_MULTIPLES = {low: 0.82, high: 1.18};
+const LIKELY_RANGE_MULTIPLES = {low: 0.83, high: 1.21};
 
 export type Confidence = 'high' | 'medium' | 'low';
 
@@ -142,4 +142,18 @@ export function calculateValuation(
     isPending:
       market === null || market.registry.status === 'pending' || market.epc.status === 'pending',
   };
+}
+
+/** Returns when the oldest data behind a market value was fetched, or `null` without such a value. */
+export function getEvidenceFetchedAt({
+  registry,
+  registryValue,
+  epc,
+  epcValue,
+}: MarketValuation): IsoTimestamp | null {
+  const timestamps = [
+    registryValue !== null && registry.dataFetchedAt,
+    epcValue !== null && epc.dataFetchedAt,
+  ];
+  return timestamps.filter(timestamp => typeof timestamp === 'string').sort()[0] ?? null;
 }

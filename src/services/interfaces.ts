@@ -115,6 +115,8 @@ export interface MapPin {
 export interface PropertyMapViewProps {
   pins: MapPin[];
   onPinPress(pinId: string): void;
+  /** Called for a marker that stands for several pins, which overlap at the current zoom. */
+  onClusterPress(pinIds: string[]): void;
   /** Called when the map cannot be shown: no access token, or the style failed to load. */
   onLoadError(): void;
 }

@@ -1,0 +1,99 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {Columns} from '../../components/layout/Columns';
+import {LockBadge} from '../../components/LockBadge';
+import {Stat} from '../../components/Stat';
+import {spacing} from '../../constants/theme';
+import {usePortfolio} from '../../contexts/PortfolioContext';
+import {hasFeature, type Feature} from '../../domain/plans';
+import {calculateStress, DEFAULT_STRESS_SCENARIO} from '../../domain/stress';
+import {useCoverLabel} from '../../hooks/useCoverLabel';
+import {useEntitlement} from '../../hooks/useEntitlement';
+import {useOpenFeature} from '../../hooks/useOpenFeature';
+import {formatPounds} from '../../utils/format';
+import {useCurrentTaxEstimate} from '../tax/useCurrentTaxEstimate';
+
+function TaxSummary(): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'dashboard.tax'});
+  const estimate = useCurrentTaxEstimate();
+  if (estimate.status !== 'ready') {
+    return (
+      <Stat
+        label={t('label', estimate)}
+        value={t(`${estimate.status}.title`)}
+        valueVariant="subtitle"
+        valueColor="positive"
+        detail={t(`${estimate.status}.detail`)}
+      />
+    );
+  }
+  const {taxYear, isProvisional, totalTax, profitAfterTax} = estimate;
+  return (
+    <Stat
+      label={t(isProvisional ? 'provisionalLabel' : 'label', {taxYear})}
+      value={formatPounds(totalTax)}
+      detail={t(profitAfterTax < 0 ? 'loss' : 'profit', {
+        amount: formatPounds(Math.abs(profitAfterTax)),
+      })}
+    />
+  );
+}
+
+function RiskSummary(): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'dashboard.risk'});
+  const getCoverLabel = useCoverLabel();
+  const {ownedHoldings, totals} = usePortfolio();
+  const {atRiskCount, totals: stressedTotals} = useMemo(
+    () => calculateStress(ownedHoldings, DEFAULT_STRESS_SCENARIO),
+    [ownedHoldings],
+  );
+  return (
+    <>
+      <Stat
+        label={t('label', {points: DEFAULT_STRESS_SCENARIO.rateRisePct})}
+        value={getCoverLabel(stressedTotals.interestCover, totals.debt)}
+      />
+      <Badge
+        tone={atRiskCount > 0 ? 'warning' : 'positive'}
+        label={t('atRisk', {count: atRiskCount})}
+      />
+    </>
+  );
+}
+
+function LockedSummary({feature}: {feature: Extract<Feature, 'tax' | 'stressTest'>}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      <AppText variant="subtitle">{t(`analysis.${feature}.title`)}</AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.growing}>
+        {t(`analysis.${feature}.subtitle`)}
+      </AppText>
+      <LockBadge feature={feature} />
+    </>
+  );
+}
+
+export function TaxAndRiskCards(): ReactElement {
+  const {tier} = useEntitlement();
+  const openFeature = useOpenFeature();
+  return (
+    <Columns>
+      <Card onPress={() => openFeature('tax')} style={[styles.growing, styles.card]}>
+        {hasFeature(tier, 'tax') ? <TaxSummary /> : <LockedSummary feature="tax" />}
+      </Card>
+      <Card onPress={() => openFeature('stressTest')} style={[styles.growing, styles.card]}>
+        {hasFeature(tier, 'stressTest') ? <RiskSummary /> : <LockedSummary feature="stressTest" />}
+      </Card>
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({
+  growing: {flexGrow: 1},
+  card: {gap: spacing.xs},
+});

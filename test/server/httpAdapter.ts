@@ -54,17 +54,22 @@ function dispatchRequest(
 function waitForDelivery(config: InternalAxiosRequestConfig, delayMs: number): Promise<void> {
   const timeoutMs = config.timeout || Infinity;
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        delayMs > timeoutMs
-          ? reject(new AxiosError('Timeout', AxiosError.ECONNABORTED, config))
-          : resolve(),
-      Math.min(delayMs, timeoutMs),
-    );
-    config.signal?.addEventListener?.('abort', () => {
+    function abortRequest(): void {
       clearTimeout(timer);
       reject(new CanceledError());
-    });
+    }
+    const timer = setTimeout(
+      () => {
+        config.signal?.removeEventListener?.('abort', abortRequest);
+        if (delayMs > timeoutMs) {
+          reject(new AxiosError('Timeout', AxiosError.ECONNABORTED, config));
+        } else {
+          resolve();
+        }
+      },
+      Math.min(delayMs, timeoutMs),
+    );
+    config.signal?.addEventListener?.('abort', abortRequest);
   });
 }
 

@@ -12,11 +12,12 @@ import {buildMarketValuation} from '../builders';
 import {addAuthRoutes, revokeRefreshTokens} from './authRoutes';
 import {createFaultMiddleware, type ActiveFault, type Fault} from './faults';
 import {createHttpAdapter, type LoggedRequest} from './httpAdapter';
+import {addMarketRoutes} from './marketRoutes';
 import {Problem} from './problem';
 import {addRecordRoutes} from './recordRoutes';
 import {createAddRoute} from './routing';
 import {addAccount, buildSubscription, type ServerAccount, type ServerState} from './serverState';
-import {addSubscriberRoutes} from './subscriberRoutes';
+import {addSubscriptionRoutes} from './subscriptionRoutes';
 
 export const TEST_EMAIL = 'landlord@example.com';
 export const TEST_PASSWORD = 'correct horse battery';
@@ -84,7 +85,8 @@ export function createTestServer(getCurrentTime: () => Date): TestServer {
   const addRoute = createAddRoute(app, state);
   addAuthRoutes(addRoute, state);
   addRecordRoutes(addRoute, state);
-  addSubscriberRoutes(addRoute, state);
+  addSubscriptionRoutes(addRoute, state);
+  addMarketRoutes(addRoute, state);
   app.use(sendProblem);
 
   function setTier(account: ServerAccount, tier: Tier): void {

@@ -129,7 +129,7 @@ describe('a pull', () => {
     });
   });
 
-  it('completes without a plan, although market data is refused', async () => {
+  it('completes without a plan, so that the records can be exported', async () => {
     const {device} = await startScenario({tier: 'none'});
 
     expect(device.state).toMatchObject({

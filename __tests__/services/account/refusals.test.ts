@@ -108,6 +108,18 @@ describe('a refused change', () => {
     expect([getSyncStatuses(device), getSyncStatuses(otherDevice)]).toEqual([[], ['refused']]);
   });
 
+  it('ranks after a property that another device created later but synced first', async () => {
+    const {device, addDevice} = await startScenario({tier: 'starter'});
+    await device.setConnected(false);
+    await saveProperty(device, THIRD_PROPERTY);
+    await jest.advanceTimersByTimeAsync(60_000);
+    await saveProperty(await addDevice(), {id: buildId(2), monthlyRent: 800});
+
+    await device.setConnected(true);
+
+    expect(getRents(device)).toEqual([1000, 800, 900]);
+  });
+
   it('does not result from an offline create that follows a delete at the plan limit', async () => {
     const {device, server} = await startScenario({tier: 'starter', properties: TWO_PROPERTIES});
     await device.setConnected(false);

@@ -1,9 +1,7 @@
 import type {Subscription} from '../../domain/types';
 import type {PullBody, PullPath, Representation} from '../api/accountApi';
-import {ApiError} from '../api/ApiError';
 import type {Transaction} from './localStore';
 import {getRecordCollections, type RecordCollection} from './recordCollections';
-import {isPlanRefusal} from './refusals';
 import {getServerValue, mergeServerValue, type RecordValue} from './storedRecord';
 import {getStoredTier, reportLostEdits, type SyncContext} from './syncContext';
 import {listValues, SINGLETON_ID, type Table} from './tables';
@@ -18,7 +16,7 @@ function fetchUpdate<Path extends PullPath>(
   return api.fetchIfChanged(path, store.tables.etags.entries.get(path) ?? null);
 }
 
-/** A failure leaves the cache as it is and, unless the plan excludes the data, joins `errors`. */
+/** A failure leaves the cache as it is and joins `errors`. */
 async function fetchMarketUpdate<Path extends PullPath>(
   context: SyncContext,
   path: Path,
@@ -27,9 +25,7 @@ async function fetchMarketUpdate<Path extends PullPath>(
   try {
     return await fetchUpdate(context, path);
   } catch (error) {
-    if (!(error instanceof ApiError && isPlanRefusal(error.code))) {
-      errors.push(error);
-    }
+    errors.push(error);
     return null;
   }
 }

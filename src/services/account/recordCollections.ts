@@ -1,7 +1,13 @@
 import type {Mortgage, Profile, Property} from '../../domain/types';
 import type {PullPath} from '../api/accountApi';
 import type {Transaction} from './localStore';
-import {hasUnsyncedSave, isDeleted, type RecordValue, type StoredRecord} from './storedRecord';
+import {
+  getServerValue,
+  hasUnsyncedSave,
+  isDeleted,
+  type RecordValue,
+  type StoredRecord,
+} from './storedRecord';
 import {listValues, type Table, type Tables} from './tables';
 import type {UnsyncedChange} from './types';
 
@@ -88,9 +94,13 @@ export function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): 
     .map(({item}) => item);
 }
 
-/** Oldest first. */
+/** Oldest first, as the server ranks them for the plan limit: those that it lacks come last. */
 export function listPropertyRecords(tables: Tables): StoredRecord<Property>[] {
-  return sortByKey(listValues(tables.properties), ({value}) => value.createdAt + value.id);
+  return sortByKey(listValues(tables.properties), record => {
+    const serverValue = getServerValue(record);
+    const {createdAt, id} = serverValue ?? record.value;
+    return `${serverValue ? 0 : 1} ${createdAt} ${id}`;
+  });
 }
 
 /** Omits the mortgages of a deleted property, and gives unsent ones their property's refusal. */

@@ -3,16 +3,12 @@ import type {Transaction} from './localStore';
 import type {StoredRecord} from './storedRecord';
 import type {Table, Tables} from './tables';
 
-const PLAN_REFUSAL_CODES: (ProblemCode | null)[] = [
+const LIMIT_REFUSAL_CODES: (ProblemCode | null)[] = [
   'subscription_required',
   'plan_limit_reached',
   'property_read_only',
-  'tier_required',
+  'mortgage_limit_reached',
 ];
-
-export function isPlanRefusal(code: ProblemCode | null): boolean {
-  return PLAN_REFUSAL_CODES.includes(code);
-}
 
 /**
  * Queues the changes that were refused for a limit, which a tier change or a deletion may have
@@ -27,10 +23,7 @@ export function requeueLimitRefusals(tables: Tables, transaction: Transaction): 
   let hasRequeued = false;
   for (const table of recordTables) {
     table.entries.forEach((record, id) => {
-      if (
-        record.syncStatus === 'refused' &&
-        (isPlanRefusal(record.refusalCode) || record.refusalCode === 'mortgage_limit_reached')
-      ) {
+      if (record.syncStatus === 'refused' && LIMIT_REFUSAL_CODES.includes(record.refusalCode)) {
         transaction.setEntry(table, id, {...record, syncStatus: 'pending', refusalCode: null});
         hasRequeued = true;
       }

@@ -3,7 +3,7 @@ import {ApiError} from '../api/ApiError';
 import {pullAccount, pullStockSeries} from './pull';
 import {pushChanges} from './push';
 import {createRetryScheduler} from './retryScheduler';
-import {getStoredTier, type SyncContext} from './syncContext';
+import type {SyncContext} from './syncContext';
 import {listValues} from './tables';
 import type {AccountState} from './types';
 
@@ -73,10 +73,7 @@ export function createSyncEngine(
   }
 
   function scheduleValuationPoll(): void {
-    const isValuationPending =
-      getStoredTier(tables) !== 'none' &&
-      listValues(tables.valuations).some(valuation => hasSourceStatus(valuation, 'pending'));
-    if (isValuationPending) {
+    if (listValues(tables.valuations).some(valuation => hasSourceStatus(valuation, 'pending'))) {
       cycleRetries.scheduleRetry('valuationPoll');
     } else {
       cycleRetries.resetKey('valuationPoll');

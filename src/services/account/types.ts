@@ -45,7 +45,7 @@ export interface AccountState {
   /** `null` until the first pull. */
   subscription: Subscription | null;
   subscriptionConfirmedAt: IsoTimestamp | null;
-  /** Ordered by `createdAt`, oldest first. */
+  /** Oldest first. Properties that the server has not stored come last. */
   properties: Property[];
   mortgages: Mortgage[];
   marketValuations: MarketValuation[];

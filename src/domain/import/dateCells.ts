@@ -28,6 +28,8 @@ const DATE_LAYOUTS = [
   /^(?<month>[a-z]{3,})[. ]+(?<day>\d{1,2})[, ]+(?<year>\d{4})$/,
 ];
 const NUMERIC_DAY_AND_MONTH = /^(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+\d/;
+/** A spreadsheet's day count, which starts from 1900 or 1904 depending on the workbook. */
+const SERIAL_NUMBER = /^\d{5}$/;
 const YEAR_COUNT = /^(\d{1,2}(?:[.,]\d+)?) ?(?:years?|yrs?)?$/i;
 
 export interface DateContext {
@@ -82,6 +84,9 @@ function dependsOnDateOrder(cell: string): boolean {
 export function readDate(cell: string, context: DateContext): CellReading {
   if (context.hasMonthFirstDates && dependsOnDateOrder(cell)) {
     return {errorCode: 'dateOrderAmbiguous'};
+  }
+  if (SERIAL_NUMBER.test(cell)) {
+    return {errorCode: 'dateIsSerialNumber'};
   }
   const date = parseDate(cell, context.latestYear);
   return date === null ? {errorCode: 'dateInvalid'} : {value: date};

@@ -1,3 +1,4 @@
+import {FIELD_NAMES} from '../validation/fieldNames';
 import {PROPERTY_FIELD_NAMES} from '../validation/propertySchema';
 import {countRecognisedHeaders} from './columns';
 import type {FieldReadings, RowReader, RowReading} from './rowReader';
@@ -6,7 +7,8 @@ import {normaliseWords} from './textCells';
 
 const SUMMARY_LABEL = /^(grand |sub ?|portfolio )?(totals?|averages?|sum)\b/i;
 const CASH_PURCHASE_LENDER = /^(cash( purchase| buyer)?|no mortgage|unencumbered|mortgage.free)$/i;
-const MINIMUM_HEADER_COUNT = 2;
+const REPEATED_HEADER_MATCH_COUNT = 3;
+const SIGNATURE_FIELDS = FIELD_NAMES.filter(name => name !== 'addressLine' && name !== 'postcode');
 
 /** The rows of one property. */
 export interface RowGroup {
@@ -30,13 +32,15 @@ export function getAddressKey(address: {addressLine: string; postcode: string}):
 
 /** Recognises a totals row, with or without a label, and a header that is printed again. */
 function isSummaryRow({cells}: SheetRow, {fields}: RowReading): boolean {
-  if (countRecognisedHeaders(cells) > Math.max(MINIMUM_HEADER_COUNT, cells.length / 2)) {
-    return true;
-  }
-  const isLabelled = cells.some(cell => SUMMARY_LABEL.test(cell));
   const hasPostcode = /\d/.test(fields.postcode?.cellText ?? '');
-  const hasName = Boolean(fields.addressLine ?? fields.lender);
-  return !hasPostcode && !fields.purchaseDate?.value && (isLabelled || !hasName);
+  if (hasPostcode || fields.purchaseDate?.value) {
+    return false;
+  }
+  return (
+    !(fields.addressLine ?? fields.lender) ||
+    cells.some(cell => SUMMARY_LABEL.test(cell)) ||
+    countRecognisedHeaders(cells) >= REPEATED_HEADER_MATCH_COUNT
+  );
 }
 
 function hasMortgage({balance, lender, ratePct}: FieldReadings): boolean {
@@ -47,10 +51,8 @@ function hasMortgage({balance, lender, ratePct}: FieldReadings): boolean {
 }
 
 function getRowSignature({fields}: RowReading): string {
-  const {addressLine: _addressLine, ...otherFields} = fields;
-  return JSON.stringify(
-    Object.entries(otherFields).map(([name, field]) => [name, field.value ?? field.cellText]),
-  );
+  // A cell cannot contain a tab: cleanCell replaces it.
+  return SIGNATURE_FIELDS.map(name => fields[name]?.value ?? fields[name]?.cellText).join('\t');
 }
 
 /** An unquoted comma, as in £1,055, adds a cell. A delimiter that ends every row does not count. */

@@ -28,7 +28,7 @@ import {
   readRepayment,
   splitAddress,
 } from './textCells';
-import type {CellReading} from './types';
+import type {CellReading, ProblemCode} from './types';
 
 const DATE_COLUMNS: Column[] = ['purchaseDate', 'fixEnd', 'termEnd', 'remainingTermYears'];
 /** A two-digit purchase year just ahead of today is reported as future, not read as 19xx. */
@@ -36,11 +36,15 @@ const PURCHASE_YEAR_MARGIN = 20;
 const END_YEAR_MARGIN = 60;
 
 /** A field's reading and the cell that it came from. */
-export type FieldReading = CellReading & {
+export interface FieldReading {
+  /** `undefined` when there is an `errorCode`. */
+  value: string | undefined;
+  errorCode: ProblemCode | undefined;
   rowNumber: number;
   header: string | null;
   cellText: string;
-};
+}
+
 export type FieldReadings = Partial<Record<FieldName, FieldReading>>;
 
 export interface RowReading {
@@ -122,9 +126,9 @@ export function createRowReader(sheet: Sheet, mapping: ColumnMapping, today: Iso
         if (fields[field] || isEmptyCell(cellText)) {
           continue;
         }
-        const reading = readCell(cellText, fields);
-        if (reading.value !== '') {
-          fields[field] = {...reading, rowNumber, header, cellText};
+        const {value, errorCode} = readCell(cellText, fields);
+        if (value !== '') {
+          fields[field] = {value, errorCode, rowNumber, header, cellText};
         }
       }
       return {rowNumber, fields};

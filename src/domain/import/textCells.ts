@@ -3,7 +3,8 @@ import type {RATE_TYPES, REPAYMENT_METHODS} from '../validation/mortgageSchema';
 import type {CellReading} from './types';
 
 const EMPTY_PLACEHOLDER = /^(£? ?[-–—]+|n\/?a|none|null)$/i;
-const TRAILING_POSTCODE = /(?:^|[, ])([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2})\.?$/i;
+/** A postcode ends the address or one of its parts, so `Unit B2 1st Floor` holds none. */
+const POSTCODE_IN_ADDRESS = /(?:^|,? |,)([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2})(?:\.?$|(?=,))/i;
 
 const PROPERTY_TYPE_PATTERNS: Record<PropertyFields['type'], RegExp> = {
   flat: /\b(flat|apartment|maisonette|studio)\b/,
@@ -39,12 +40,11 @@ export function normaliseWords(text: string): string {
     .trim();
 }
 
-/** Separates the postcode, if there is one, from the end of an address. */
+/** Separates the postcode, if there is one, from the rest of an address. */
 export function splitAddress(cell: string): {addressLine: string; postcode: string} {
-  const match = TRAILING_POSTCODE.exec(cell);
   return {
-    addressLine: cell.slice(0, match?.index).replace(/[, ]{1,3}$/, ''),
-    postcode: match?.[1] ?? '',
+    addressLine: cell.replace(POSTCODE_IN_ADDRESS, '').replace(/^, ?/, ''),
+    postcode: POSTCODE_IN_ADDRESS.exec(cell)?.[1] ?? '',
   };
 }
 

@@ -10,6 +10,7 @@ export type CellErrorCode =
   | 'percentAmbiguous'
   | 'depositAmbiguous'
   | 'dateOrderAmbiguous'
+  | 'dateIsSerialNumber'
   | 'termAmbiguous'
   | 'choiceUnknown'
   | 'rowsDisagree'

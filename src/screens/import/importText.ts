@@ -24,6 +24,7 @@ function describeCause(t: TFunction, {code}: RowProblem): string {
     case 'percentAmbiguous':
     case 'depositAmbiguous':
     case 'dateOrderAmbiguous':
+    case 'dateIsSerialNumber':
     case 'termAmbiguous':
     case 'choiceUnknown':
     case 'rowsDisagree':
@@ -41,7 +42,11 @@ export function describeProblem(t: TFunction, problem: RowProblem): string {
   if (field === null) {
     return t('import.problems.row', {rowNumber, message});
   }
-  const column = header === null ? t(`forms.labels.${field}`) : truncateCell(header);
+  // One column can hold two fields, so a missing value is named by its field.
+  const column =
+    header === null || problem.code === 'required'
+      ? t(`forms.labels.${field}`)
+      : truncateCell(header);
   return t(cellText ? 'import.problems.cell' : 'import.problems.column', {
     rowNumber,
     column,

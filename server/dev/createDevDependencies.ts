@@ -27,6 +27,7 @@ export function createDevDependencies(
       loginPerAddress: GENEROUS_RATE_LIMIT,
       resetRequestPerAddress: GENEROUS_RATE_LIMIT,
       resetConfirmPerAddress: GENEROUS_RATE_LIMIT,
+      receiptPerUser: GENEROUS_RATE_LIMIT,
     },
     mailer: {
       async sendMail({to, subject, text}) {

@@ -1,11 +1,13 @@
 import path from 'node:path';
 import {z} from 'zod';
+import {systemClock} from '../src/clock.js';
 import {prepareDatabase} from '../src/database/prepareDatabase.js';
 import {exitWithError, parseEnvironment, portSchema} from '../src/environment.js';
 import {createLogger} from '../src/logger.js';
 import {startServer} from '../src/startServer.js';
 import {createDevDependencies} from './createDevDependencies.js';
 import {createDatabaseIfMissing, loadDatabaseUrl, REPOSITORY_ROOT} from './databaseServer.js';
+import {createDevDataSources, resetMarketData} from './market-data/devDataSources.js';
 import {seedTestLogins, TEST_LOGINS, TEST_PASSWORD} from './seed/seedTestLogins.js';
 import {loadDevStockSeries} from './stock-series/loadDevStockSeries.js';
 
@@ -17,7 +19,6 @@ const devEnvironmentSchema = z.object({
     .string()
     .transform(directory => path.resolve(REPOSITORY_ROOT, directory))
     .optional(),
-  MARKET_DATA_SOURCE: z.enum(['live']).optional(),
 });
 
 function printTestLogins(port: number): void {
@@ -37,9 +38,11 @@ async function main(): Promise<void> {
 
   const dependencies = {
     ...createDevDependencies(databaseUrl, logger),
+    dataSources: await createDevDataSources(process.env, systemClock),
     stockSeries: await loadDevStockSeries(environment.MARKET_DATA_DIRECTORY),
   };
   await seedTestLogins(dependencies);
+  await resetMarketData(dependencies.database);
   printTestLogins(
     await startServer(dependencies, {databaseUrl, host: HOST, port: environment.PORT}),
   );

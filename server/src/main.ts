@@ -3,6 +3,7 @@ import {createIdentityTokenVerifier, KEY_SET_URLS} from './auth/identityTokenVer
 import {createSmtpMailer} from './auth/mailer.js';
 import {PRODUCTION_RATE_LIMITS} from './auth/rateLimiter.js';
 import {systemClock} from './clock.js';
+import {createLiveDataSources} from './data-sources/liveDataSources.js';
 import {connectDatabase} from './database/database.js';
 import {prepareDatabase} from './database/prepareDatabase.js';
 import type {Dependencies} from './dependencies.js';
@@ -24,6 +25,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({protocol: /^smtps?$/}),
   MAIL_FROM: z.string().includes('@'),
   GOOGLE_CLIENT_IDS: z.string().transform(list => list.split(',').map(id => id.trim())),
+  EPC_API_TOKEN: z.string(),
   STOCK_SERIES_SOURCE_NAME: z.string(),
   STOCK_SERIES_DIRECTORY: z.string().default(DEFAULT_STOCK_SERIES_DIRECTORY),
   ...storeEnvironmentSchema.shape,
@@ -49,6 +51,7 @@ async function main(): Promise<void> {
       google: {keySetUrl: KEY_SET_URLS.google, audiences: environment.GOOGLE_CLIENT_IDS},
     }),
     receiptVerifier: createStoreReceiptVerifier(environment),
+    dataSources: createLiveDataSources(environment.EPC_API_TOKEN, systemClock),
     stockSeries: await loadStockSeries(
       environment.STOCK_SERIES_DIRECTORY,
       environment.STOCK_SERIES_SOURCE_NAME,

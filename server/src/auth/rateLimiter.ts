@@ -10,7 +10,11 @@ export interface RateLimit {
 }
 
 export type RateLimits = Record<
-  'perClient' | 'loginPerAddress' | 'resetRequestPerAddress' | 'resetConfirmPerAddress',
+  | 'perClient'
+  | 'loginPerAddress'
+  | 'resetRequestPerAddress'
+  | 'resetConfirmPerAddress'
+  | 'receiptPerUser',
   RateLimit
 >;
 
@@ -20,6 +24,7 @@ export const PRODUCTION_RATE_LIMITS: RateLimits = {
   loginPerAddress: {maxRequestCount: 10, windowSeconds: 15 * 60},
   resetRequestPerAddress: {maxRequestCount: 5, windowSeconds: 60 * 60},
   resetConfirmPerAddress: {maxRequestCount: 10, windowSeconds: 60 * 60},
+  receiptPerUser: {maxRequestCount: 100, windowSeconds: 15 * 60},
 };
 
 export interface RateLimiter {

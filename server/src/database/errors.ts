@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-/** SQLSTATE classes: connection, deadlock, insufficient resources, operator intervention. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+/** SQLSTATE classes: connection, no such database, deadlock, insufficient resources, operator intervention. */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|3D|40|53|57)/;
 const SOCKET_ERROR_CODES = new Set(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT']);
 /** pg gives these errors no code. */
 const CONNECTION_MESSAGE_PATTERN =

@@ -20,7 +20,8 @@ export interface WorkerOptions {
   jobTimeoutMs: number;
 }
 
-const CONCURRENCY = 4;
+/** More than the four provider queues, so that a provider outage cannot occupy every slot. */
+const CONCURRENCY = 6;
 const MAX_RECOVERY_INTERVAL_MS = 15_000;
 
 export function createRunnerOptions(pool: pg.Pool, tasks: TaskList, logger: Logger): RunnerOptions {

@@ -1,4 +1,6 @@
+import type {SelectQueryBuilder} from 'kysely';
 import type {Database} from '../database/database.js';
+import type {Tables} from '../database/tables.js';
 import type {Property} from './endpoints.js';
 import type {PropertyRow} from './tables.js';
 
@@ -10,12 +12,17 @@ export function findProperty(database: Database, id: string): Promise<PropertyRo
   return database.selectFrom('properties').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export async function listProperties(database: Database, userId: string): Promise<Property[]> {
-  const rows = await database
+export function buildListPropertiesQuery(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'properties', PropertyRow> {
+  return database
     .selectFrom('properties')
     .selectAll()
     .where('userId', '=', userId)
-    .orderBy('createdAt')
-    .execute();
-  return rows.map(toProperty);
+    .orderBy('createdAt');
+}
+
+export async function listProperties(database: Database, userId: string): Promise<Property[]> {
+  return (await buildListPropertiesQuery(database, userId).execute()).map(toProperty);
 }

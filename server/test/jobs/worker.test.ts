@@ -1,0 +1,84 @@
+import type {Task} from 'graphile-worker';
+import {sql} from 'kysely';
+import {afterAll, beforeEach, expect, it, onTestFinished, vi} from 'vitest';
+import {enqueueJob} from '../../src/jobs/enqueueJob.js';
+import {startWorker} from '../../src/jobs/worker.js';
+import {createLogger} from '../../src/logger.js';
+import {createTestDatabase} from '../support/testDatabase.js';
+import {waitUntil} from '../support/waitUntil.js';
+
+const {database, databaseUrl, close} = await createTestDatabase();
+afterAll(close);
+beforeEach(async () => {
+  await sql`delete from graphile_worker._private_jobs`.execute(database);
+});
+
+async function runWorker(task: Task): Promise<void> {
+  const logger = createLogger('silent');
+  onTestFinished(
+    await startWorker({databaseUrl, logger, tasks: {task}, cronItems: [], jobTimeoutMs: 500}),
+  );
+}
+
+async function countJobs(): Promise<number> {
+  return (await sql`select from graphile_worker.jobs`.execute(database)).rows.length;
+}
+
+it('passes the payload to the task', async () => {
+  const task = vi.fn();
+  await runWorker(task);
+
+  await enqueueJob(database, 'task', {propertyId: 'a'});
+
+  await waitUntil(() => expect(task).toHaveBeenCalledWith({propertyId: 'a'}, expect.anything()));
+});
+
+it('discards a job whose transaction rolls back', async () => {
+  const transaction = await database.startTransaction().execute();
+  await enqueueJob(transaction, 'task', {});
+
+  await transaction.rollback().execute();
+
+  expect(await countJobs()).toBe(0);
+});
+
+it('keeps one waiting job per jobKey', async () => {
+  await enqueueJob(database, 'task', {}, {jobKey: 'key'});
+  await enqueueJob(database, 'task', {}, {jobKey: 'key'});
+
+  expect(await countJobs()).toBe(1);
+});
+
+it('runs a job that a dead process left locked', async () => {
+  await enqueueJob(database, 'task', {});
+  await sql`update graphile_worker._private_jobs set locked_at = now(), locked_by = 'dead'`.execute(
+    database,
+  );
+
+  await runWorker(vi.fn());
+
+  await waitUntil(async () => expect(await countJobs()).toBe(0));
+});
+
+it('recovers from a lost connection while a job completes', async () => {
+  // Completion deletes the job's row. The sequence makes only the first attempt fail.
+  await sql`
+    create sequence completion_count;
+    create function terminate_first_completion() returns trigger language plpgsql as $$
+      begin
+        if nextval('completion_count') = 1 then
+          perform pg_terminate_backend(pg_backend_pid());
+        end if;
+        return old;
+      end $$;
+    create trigger terminate_first_completion before delete on graphile_worker._private_jobs
+      for each row execute function terminate_first_completion();
+  `.execute(database);
+  const task = vi.fn();
+  await runWorker(task);
+
+  await enqueueJob(database, 'task', {});
+
+  await waitUntil(async () => expect(await countJobs()).toBe(0));
+  expect(task).toHaveBeenCalledTimes(2);
+});

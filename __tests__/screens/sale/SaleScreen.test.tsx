@@ -57,6 +57,12 @@ describe('a personal sale', () => {
     expect(screen.getByLabelText('Tax-free allowance: −£3,000')).toBeOnTheScreen();
   });
 
+  it('names the share in the result', async () => {
+    await openSale({properties: [{...LET_PROPERTY, ownershipSharePct: 50}]});
+
+    expect(screen.getByText('Your 50% share · After fees, any mortgage and tax')).toBeOnTheScreen();
+  });
+
   it('shows a negative net as a shortfall', async () => {
     await openSale();
 

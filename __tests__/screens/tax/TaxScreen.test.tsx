@@ -55,6 +55,12 @@ describe('the comparison', () => {
     ).toBeOnTheScreen();
   });
 
+  it('explains why the table differs from the bars when profit spans two bands', async () => {
+    await openTax({profile: {otherIncome: 45_000}});
+
+    expect(screen.getByText(/The table above differs/)).toBeOnTheScreen();
+  });
+
   it('taxes a mixed portfolio as it is owned', async () => {
     await openTax({
       properties: [LET_PROPERTY, {...LET_PROPERTY, id: buildId(2), ownership: 'company'}],

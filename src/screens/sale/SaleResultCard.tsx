@@ -13,7 +13,7 @@ interface SaleResultCardProps {
 
 export function SaleResultCard({property, sale}: SaleResultCardProps): ReactElement {
   const {t} = useTranslation();
-  const {addressLine: address, ownership, ownershipSharePct: share} = property;
+  const {addressLine: address, ownershipSharePct: share} = property;
 
   if (sale === null) {
     return (
@@ -25,10 +25,10 @@ export function SaleResultCard({property, sale}: SaleResultCardProps): ReactElem
     );
   }
   const isShortfall = sale.netCash < 0;
-  const taxDetail = t(`sale.result.tax.${sale.tax.kind}`);
+  const taxDetail = t(`sale.result.${sale.tax.kind}.detail`);
   return (
     <ResultCard
-      label={t(`sale.result.${ownership}.${isShortfall ? 'shortfall' : 'proceeds'}`, {address})}
+      label={t(`sale.result.${sale.tax.kind}.${isShortfall ? 'shortfall' : 'proceeds'}`, {address})}
       value={formatPounds(Math.abs(sale.netCash))}
       valueColor={isShortfall ? 'onHeroNegative' : 'onHero'}
       detail={share < 100 ? `${t('sale.result.share', {share})} · ${taxDetail}` : taxDetail}

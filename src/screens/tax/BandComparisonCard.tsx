@@ -10,6 +10,7 @@ import {spacing, type ColorName} from '../../constants/theme';
 import {getMarginalTaxBand} from '../../domain/tax';
 import {EXPLICIT_TAX_BANDS} from '../../domain/tax/bands';
 import {
+  calculatePortfolioTax,
   compareStructures,
   OWNERSHIPS,
   type Ownership,
@@ -75,12 +76,18 @@ interface BandComparisonCardProps {
 export function BandComparisonCard({scenario, comparison}: BandComparisonCardProps): ReactElement {
   const {t} = useTranslation();
   const {taxpayer, rateTable} = scenario;
-  const {taxablePropertyProfit} = comparison.personal.personalTax;
-  const userBand = getMarginalTaxBand({...taxpayer, taxablePropertyProfit}, rateTable);
+  const {totalIncome} = calculatePortfolioTax(scenario);
+  const userBand = getMarginalTaxBand({...taxpayer, otherIncome: totalIncome}, rateTable);
   const bands = EXPLICIT_TAX_BANDS.map(taxBand => {
     const {personal, company} = compareStructures({...scenario, taxpayer: {...taxpayer, taxBand}});
     return {taxBand, personal: personal.profitAfterTax, company: company.profitAfterTax};
   });
+  const matchesComparison = bands.some(
+    band =>
+      band.taxBand === userBand &&
+      band.personal === comparison.personal.profitAfterTax &&
+      band.company === comparison.company.profitAfterTax,
+  );
   const largestAmount = Math.max(
     1,
     ...bands.flatMap(band => [band.personal, band.company]).map(Math.abs),
@@ -118,7 +125,7 @@ export function BandComparisonCard({scenario, comparison}: BandComparisonCardPro
         </View>
       ))}
       <AppText variant="caption" color="textSecondary">
-        {t('tax.byBand.caption')}
+        {t(matchesComparison ? 'tax.byBand.caption' : 'tax.byBand.differenceCaption')}
       </AppText>
     </Card>
   );

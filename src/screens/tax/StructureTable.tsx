@@ -43,6 +43,8 @@ function Cells({cells, variant, isStacked, highlightedOwnership}: CellsProps): R
           variant={variant}
           color={ownership === highlightedOwnership ? 'positive' : 'text'}
           align="right"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.growing}>
           {cells[ownership] ?? NOT_APPLICABLE}
         </AppText>
@@ -53,7 +55,7 @@ function Cells({cells, variant, isStacked, highlightedOwnership}: CellsProps): R
 
 function TableRow({label, ...cellsProps}: CellsProps & {label: string}): ReactElement {
   const {t} = useTranslation();
-  const {cells, variant} = cellsProps;
+  const {cells, variant, isStacked} = cellsProps;
   const spokenCells = OWNERSHIPS.filter(ownership => cells[ownership] !== null).map(
     ownership => `${t(`common.ownership.${ownership}`)} ${cells[ownership]}`,
   );
@@ -66,7 +68,7 @@ function TableRow({label, ...cellsProps}: CellsProps & {label: string}): ReactEl
       <AppText
         variant={variant}
         color={variant === 'body' ? 'textSecondary' : 'text'}
-        style={styles.growing}>
+        style={isStacked ? styles.fullWidth : styles.growing}>
         {label}
       </AppText>
       <Cells {...cellsProps} />

@@ -7,7 +7,7 @@ import {
 } from './mortgage';
 import {calculateTotals, type Holding} from './portfolio';
 import {calculateAnnualSaving} from './refinance';
-import {roundToPounds} from './rounding';
+import {roundToPounds, roundUpToPounds} from './rounding';
 import {isBelowMinimumCover, MINIMUM_COVER} from './stress';
 import type {IsoDate} from './types';
 import {calculateConsensus} from './valuation';
@@ -98,7 +98,7 @@ function findCoverInsight({interestCover, monthlyPayment, monthlyRent}: Holding)
   }
   return {
     kind: 'lowCover',
-    amount: Math.ceil(MINIMUM_COVER * monthlyPayment - monthlyRent),
+    amount: roundUpToPounds(MINIMUM_COVER * monthlyPayment - monthlyRent),
     ratio: interestCover,
   };
 }
@@ -108,7 +108,7 @@ function findLtvInsight({ltv, debt, value}: Holding): Insight | null {
   const band = LTV_BANDS.find(candidate => ltv > candidate && ltv - candidate <= LTV_BAND_REACH);
   return band === undefined
     ? null
-    : {kind: 'ltvBandInReach', amount: Math.ceil(debt - band * value), ratio: band};
+    : {kind: 'ltvBandInReach', amount: roundUpToPounds(debt - band * value), ratio: band};
 }
 
 /** `amount` is the yearly shortfall against the same equity at the other properties' return. */

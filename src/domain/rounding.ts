@@ -11,6 +11,11 @@ export function roundToPence(amount: number): number {
   return roundToPounds(amount * 100) / 100;
 }
 
+/** Rounds to pence first, so that floating-point error does not add a pound. */
+export function roundUpToPounds(amount: number): number {
+  return Math.ceil(roundToPence(amount));
+}
+
 /**
  * Rounds signed `amounts` to whole pounds that add up to their rounded total. Any difference goes
  * to the amounts with the largest rounding errors, so a whole amount never changes.

@@ -65,5 +65,5 @@ export function TabNavigator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: {fontSize: 11, fontWeight: '500', marginHorizontal: -4},
+  label: {fontFamily: 'System', fontSize: 11, fontWeight: '500', marginHorizontal: -4},
 });

@@ -51,11 +51,12 @@ function RiskSummary(): ReactElement {
     () => calculateStress(ownedHoldings, DEFAULT_STRESS_SCENARIO),
     [ownedHoldings],
   );
+  const cover = getCoverLabel(stressedTotals.interestCover, totals.debt);
   return (
     <>
       <Stat
         label={t('label', {points: DEFAULT_STRESS_SCENARIO.rateRisePct})}
-        value={getCoverLabel(stressedTotals.interestCover, totals.debt)}
+        value={stressedTotals.interestCover === null ? cover : t('cover', {cover})}
       />
       <Badge
         tone={atRiskCount > 0 ? 'warning' : 'positive'}

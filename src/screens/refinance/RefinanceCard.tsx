@@ -105,10 +105,12 @@ export function RefinanceCard({option, rank, today}: RefinanceCardProps): ReactE
             <LineItem label={t('atFixEnd')} value={getPaymentChangeLabel(fixEndPaymentChange)} />
           )}
           {rentLimit && (
-            <LineItem
-              label={t('rentLimit', {loan: formatPounds(rentLimit.maximumLoan)})}
-              value={formatPounds(rentLimit.releasableEquity)}
-            />
+            <AppText variant="caption" color="textSecondary">
+              {t(rentLimit.releasableEquity > 0 ? 'rentLimit' : 'rentLimitNone', {
+                loan: formatPounds(rentLimit.maximumLoan),
+                release: formatPounds(rentLimit.releasableEquity),
+              })}
+            </AppText>
           )}
         </Stack>
       )}

@@ -1,0 +1,4 @@
+import {exitWithError} from '../src/environment.js';
+import {dropDatabase, loadDatabaseUrl} from './databaseServer.js';
+
+await dropDatabase(loadDatabaseUrl()).catch(exitWithError);

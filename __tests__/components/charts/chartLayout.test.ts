@@ -31,7 +31,7 @@ describe('calculateChartLayout', () => {
   it.each([
     ['2026-01', 13, ['2026', 'Apr', 'Jul', 'Oct']],
     ['2022-01', 61, ['2022', '2023', '2024', '2025', '2026']],
-    ['2017-01', 121, ['2018', '2020', '2022', '2024']],
+    ['2017-01', 121, ['2017', '2019', '2021', '2023', '2025']],
   ])('spaces the month ticks of a chart from %s', (firstMonth, pointCount, expectedLabels) => {
     const {monthTicks} = buildLayout({firstMonthIndex: getMonthIndex(firstMonth), pointCount});
 

@@ -14,7 +14,7 @@ const MIN_AMOUNT_SPAN = 100;
 const ZOOM_THRESHOLD = 0.7;
 /** Keeps the ticks distinct in three significant digits. */
 const MIN_ZOOMED_SPAN = 0.06;
-const MONTH_TICK_STEPS = [1, 3, 6, 12, 24, 60, 120, 240];
+const MONTH_TICK_STEPS = [1, 3, 6, 12, 24, 36, 48, 60, 120, 240];
 const MAX_MONTH_TICK_STEP = 600;
 
 // Label sizes at a font scale of 1.
@@ -62,9 +62,10 @@ function createMonthTicks(
   const monthWidth = xScale(1) - xScale(0);
   const step =
     MONTH_TICK_STEPS.find(months => months * monthWidth >= minSpacing) ?? MAX_MONTH_TICK_STEP;
+  const firstJanuaryIndex = Math.ceil(firstMonthIndex / MONTHS_PER_YEAR) * MONTHS_PER_YEAR;
 
   return Array.from({length: pointCount}, (_, index) => firstMonthIndex + index)
-    .filter(monthIndex => monthIndex % step === 0)
+    .filter(monthIndex => (monthIndex - firstJanuaryIndex) % step === 0)
     .map(monthIndex => ({
       label: format(
         toLocalDate(getFirstDateOfMonth(monthIndex)),

@@ -48,7 +48,7 @@ export function ComparisonChartCard({
   });
   return (
     <Card>
-      <Columns minColumnWidth={116}>
+      <Columns minColumnWidth={120}>
         <SeriesStat
           kind="primary"
           label={t('stocks.property')}

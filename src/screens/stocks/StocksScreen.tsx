@@ -7,7 +7,7 @@ import {PillTabs} from '../../components/PillTabs';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import type {StockSymbol} from '../../domain/types';
 import {AssumptionsCard} from './AssumptionsCard';
-import {BreakdownRow} from './BreakdownRow';
+import {BreakdownCard} from './BreakdownCard';
 import {ComparisonSummary} from './ComparisonSummary';
 import {MissingSeriesState} from './MissingSeriesState';
 import {useStocksComparison} from './useStocksComparison';
@@ -43,13 +43,14 @@ export function StocksScreen(): ReactElement {
   return (
     <ListScreen
       hasDisclaimer
+      layout="cards"
       header={header}
       items={[
         ...(comparison?.result?.comparedProperties ?? []),
         ...(comparison?.excludedProperties ?? []),
       ]}
       getKey={item => item.property.id}
-      renderItem={item => <BreakdownRow item={item} />}
+      renderItem={item => <BreakdownCard item={item} />}
       footer={comparison && <AssumptionsCard sourceName={comparison.sourceName} />}
     />
   );

@@ -1,29 +1,23 @@
-import type {Clock} from '../clock.js';
-import type {Database} from '../database/database.js';
+import {createRateLimiter} from '../auth/rateLimiter.js';
+import type {Dependencies} from '../dependencies.js';
 import {ProblemError} from '../http/ProblemError.js';
 import {defineRoute, type Route} from '../http/route.js';
 import {subscriptionEndpoints} from './endpoints.js';
 import {getSubscription} from './grantedTier.js';
-import type {ReceiptVerifier} from './receiptVerifier.js';
 import {saveSubscription} from './saveSubscription.js';
 
-export interface SubscriptionDependencies {
-  database: Database;
-  clock: Clock;
-  receiptVerifier: ReceiptVerifier;
-}
+export function createSubscriptionRoutes(dependencies: Dependencies): Route[] {
+  const {database, clock, receiptVerifier} = dependencies;
+  // Each verification spends store quota, and Apple's transaction ids can be enumerated.
+  const rateLimiter = createRateLimiter(dependencies, 'receiptPerUser');
 
-export function createSubscriptionRoutes({
-  database,
-  clock,
-  receiptVerifier,
-}: SubscriptionDependencies): Route[] {
   return [
     defineRoute(subscriptionEndpoints.getSubscription, ({userId}) =>
       getSubscription(database, userId, clock()),
     ),
 
     defineRoute(subscriptionEndpoints.verifySubscription, async ({userId, body: receipt}) => {
+      await rateLimiter.consume(userId);
       const checkedAt = clock();
       const subscription = await receiptVerifier
         .verifyReceipt(receipt, checkedAt)

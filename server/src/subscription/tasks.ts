@@ -1,8 +1,8 @@
 import type {CronItem, TaskList} from 'graphile-worker';
 import {z} from 'zod';
+import type {Dependencies} from '../dependencies.js';
 import {enqueueJob} from '../jobs/enqueueJob.js';
 import {receiptSchema} from './endpoints.js';
-import type {SubscriptionDependencies} from './routes.js';
 import {updateSubscription} from './saveSubscription.js';
 
 /** The payload omits `storeToken`, so a job that outlives its account holds no purchase data. */
@@ -13,10 +13,7 @@ export const subscriptionCronItems: CronItem[] = [
 ];
 
 /** A failed refresh leaves its row due, so the next run queues it again. */
-async function queueSubscriptionRefreshes({
-  database,
-  clock,
-}: SubscriptionDependencies): Promise<void> {
+async function queueSubscriptionRefreshes({database, clock}: Dependencies): Promise<void> {
   const dueRows = await database
     .selectFrom('subscriptions')
     .select(['userId', 'platform'])
@@ -32,7 +29,7 @@ async function queueSubscriptionRefreshes({
 }
 
 async function refreshSubscription(
-  {database, clock, receiptVerifier}: SubscriptionDependencies,
+  {database, clock, receiptVerifier}: Dependencies,
   {userId, platform}: z.infer<typeof refreshPayloadSchema>,
 ): Promise<void> {
   const row = await database
@@ -55,7 +52,7 @@ async function refreshSubscription(
   await updateSubscription(database, {userId, receipt, subscription, checkedAt});
 }
 
-export function createSubscriptionTasks(dependencies: SubscriptionDependencies): TaskList {
+export function createSubscriptionTasks(dependencies: Dependencies): TaskList {
   return {
     queueSubscriptionRefreshes: () => queueSubscriptionRefreshes(dependencies),
     refreshSubscription: payload =>

@@ -1,5 +1,6 @@
-import {afterAll, beforeEach, describe, expect, it} from 'vitest';
-import {TEST_START_TIME} from '../support/testApi.js';
+import {afterAll, beforeEach, describe, expect, it, onTestFinished} from 'vitest';
+import {PRODUCTION_RATE_LIMITS} from '../../src/auth/rateLimiter.js';
+import {createTestApi, TEST_START_TIME} from '../support/testApi.js';
 import {
   buildStoreSubscription,
   createSubscriptionApi,
@@ -89,6 +90,20 @@ describe('POST /subscription/verify', () => {
 
     expect(response.body).toMatchObject({status: 503, code: 'service_unavailable'});
     expect(await fetchSubscription(user)).toMatchObject({tier: 'standard'});
+  });
+
+  it("limits a user's attempts", async () => {
+    const receiptPerUser = {maxRequestCount: 1, windowSeconds: 900};
+    const limitedApi = await createTestApi({
+      rateLimits: {...PRODUCTION_RATE_LIMITS, receiptPerUser},
+    });
+    onTestFinished(limitedApi.close);
+    const user = await limitedApi.createUser('none');
+    await postReceipt(user, {platform: 'ios', storeToken: '1'}).expect(422);
+
+    const response = await postReceipt(user, {platform: 'ios', storeToken: '2'});
+
+    expect(response.body).toMatchObject({status: 429, code: 'rate_limited'});
   });
 
   it('names an invalid field', async () => {

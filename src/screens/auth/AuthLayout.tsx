@@ -1,6 +1,6 @@
 import {useEffect, useState, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
@@ -11,9 +11,7 @@ import {KeyboardAvoider} from '../../components/layout/KeyboardAvoider';
 import {useBottomPadding} from '../../components/layout/useScrollProps';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
-
-/** Below this window height, the illustration would push the submit button out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 640;
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
@@ -40,8 +38,8 @@ export function AuthLayout({title, onBack, children}: AuthLayoutProps): ReactEle
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const {height} = useWindowDimensions();
-  const isIllustrated = !useIsKeyboardVisible() && height >= MIN_ILLUSTRATED_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const isIllustrated = !useIsKeyboardVisible() && !isShortWindow;
 
   return (
     <View style={[styles.screen, {backgroundColor: colors.surface}]}>

@@ -8,6 +8,7 @@ import {Stack} from '../../components/layout/Stack';
 import {SyncBanner} from '../../components/sync/SyncBanner';
 import {spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 
 interface PaywallLayoutProps extends PropsWithChildren {
   title: string;
@@ -25,6 +26,7 @@ export function PaywallLayout({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View style={[styles.screen, {backgroundColor: colors.background}]}>
@@ -37,11 +39,12 @@ export function PaywallLayout({
           <AppText role="heading" variant="headline" color="onHero">
             {title}
           </AppText>
-          <AppText color="onHeroSecondary">{t('paywall.intro')}</AppText>
+          {!isShortWindow && <AppText color="onHeroSecondary">{t('paywall.intro')}</AppText>}
         </Stack>
         <Stack style={[styles.growing, styles.body]}>
           <SyncBanner />
           {children}
+          {isShortWindow && <AppText color="textSecondary">{t('paywall.intro')}</AppText>}
         </Stack>
       </ScrollView>
       <View style={[styles.footer, {paddingBottom: insets.bottom}]}>{footer}</View>

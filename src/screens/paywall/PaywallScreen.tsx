@@ -39,7 +39,6 @@ export function PaywallScreen({
   );
   const selectedPlan = plans?.find(plan => plan.tier === selectedTier) ?? plans?.[0];
   const isUpgrade = route.name === 'Upgrade';
-  const isChangingPlan = selectedPlan !== undefined && selectedPlan.tier !== tier;
 
   useEffect(() => {
     if (isUpgrade && tier !== initialTier && navigation.isFocused()) {
@@ -92,12 +91,16 @@ export function PaywallScreen({
                 isCurrent={plan.tier === tier}
                 onSelect={() => selectTier(plan.tier)}
               />
-              {plan === selectedPlan && isChangingPlan && <ReadOnlyWarning tier={plan.tier} />}
+              {plan === selectedPlan && plan.tier !== tier && (
+                <>
+                  <ReadOnlyWarning tier={plan.tier} />
+                  {isUpgrade && <OtherStoreAccountNotice />}
+                </>
+              )}
             </View>
           ))}
         </View>
       )}
-      {isUpgrade && isChangingPlan && <OtherStoreAccountNotice />}
     </PaywallLayout>
   );
 }

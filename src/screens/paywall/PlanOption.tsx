@@ -9,6 +9,7 @@ import {Touchable} from '../../components/Touchable';
 import {radii, spacing} from '../../constants/theme';
 import {getPropertyLimit} from '../../domain/plans';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import type {StorePlan} from '../../services/interfaces';
 
 const FEATURES_BY_TIER = {
@@ -27,6 +28,7 @@ interface PlanOptionProps {
 export function PlanOption({plan, isSelected, isCurrent, onSelect}: PlanOptionProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
+  const features = useIsShortWindow() && !isSelected ? [] : FEATURES_BY_TIER[plan.tier];
   const limit = getPropertyLimit(plan.tier);
   const borderColor = isSelected ? colors.primary : colors.border;
 
@@ -64,7 +66,7 @@ export function PlanOption({plan, isSelected, isCurrent, onSelect}: PlanOptionPr
             </AppText>
           </View>
         </Row>
-        {FEATURES_BY_TIER[plan.tier].map(feature => (
+        {features.map(feature => (
           <View key={feature} style={styles.feature}>
             <Icon name="check" size={18} color="positive" />
             <AppText style={styles.shrinking}>{t(`paywall.features.${feature}`)}</AppText>

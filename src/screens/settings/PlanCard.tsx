@@ -12,6 +12,8 @@ import {useAccountState} from '../../hooks/useAccount';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {formatDate} from '../../utils/format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function PlanCard(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -31,7 +33,10 @@ export function PlanCard(): ReactElement {
     if (!subscription?.expiresAt) {
       return usage;
     }
-    const date = formatDate(toIsoDate(new Date(subscription.expiresAt)));
+    const date = formatDate(toIsoDate(new Date(subscription.expiresAt))).replaceAll(
+      ' ',
+      NO_BREAK_SPACE,
+    );
     return t(subscription.status === 'active' ? 'settings.plan.renews' : 'settings.plan.ends', {
       usage,
       date,

@@ -1,0 +1,8 @@
+import {useWindowDimensions} from 'react-native';
+
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+/** Whether a screen must drop secondary content to keep its main action in view. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+}

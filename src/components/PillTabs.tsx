@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
 });

@@ -64,7 +64,12 @@ function deriveFigures(amounts: Amounts): Figures {
   const equity = value - debt;
   const annualNetRent = (monthlyRent - monthlyCosts) * MONTHS_PER_YEAR;
   return {
-    ...amounts,
+    value,
+    debt,
+    monthlyRent,
+    monthlyCosts,
+    monthlyPayment,
+    monthlyInterest,
     equity,
     ltv: calculateRatio(debt, value) ?? 0,
     monthlyCashflow: monthlyRent - monthlyCosts - monthlyPayment,
@@ -105,7 +110,7 @@ function createHolding(
     monthlyPayment: sumBy(positions, position => position.monthlyPayment),
     monthlyInterest: sumBy(positions, position => position.monthlyInterest),
   });
-  return {...figures, property, positions, valuation, priceIndexSeries};
+  return {property, positions, valuation, priceIndexSeries, ...figures};
 }
 
 /** Returns the user's share of a whole-property amount. */

@@ -66,7 +66,10 @@ function calculateStressedPayment(positions: Holding['positions'], rateRisePct: 
 function deriveStressedFigures(amounts: StressedAmounts): StressedFigures {
   const {monthlyRent, monthlyCosts, monthlyPayment, monthlyInterest} = amounts;
   return {
-    ...amounts,
+    monthlyRent,
+    monthlyCosts,
+    monthlyPayment,
+    monthlyInterest,
     margin: monthlyRent - monthlyCosts - monthlyPayment,
     interestCover: calculateRatio(monthlyRent, monthlyPayment),
     lenderCover: calculateRatio(monthlyRent, monthlyInterest),
@@ -86,10 +89,10 @@ function stressHolding(
     ),
   });
   return {
-    ...figures,
     holding,
     isCoverLow: isBelowMinimumCover(figures.interestCover),
     isCashflowNegative: roundToPounds(figures.margin) < 0,
+    ...figures,
   };
 }
 

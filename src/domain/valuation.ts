@@ -125,17 +125,22 @@ export function calculateValuation(
   series: PriceIndexSeries | null,
 ): Valuation {
   const {ownValue, purchaseDate, purchasePrice} = property;
-  const sourceValues = {
-    registryValue: market?.registryValue ?? null,
-    epcValue: market?.epcValue ?? null,
-    ownValue,
-  };
+  const registryValue = market?.registryValue ?? null;
+  const epcValue = market?.epcValue ?? null;
   const indexedPurchasePrice = series && calculateIndexedPrice(purchasePrice, purchaseDate, series);
-  const sourceConsensus = calculateConsensus(sourceValues);
+  const sourceConsensus = calculateConsensus({registryValue, epcValue, ownValue});
   const fallbackMethod = indexedPurchasePrice ? 'indexedPurchasePrice' : 'purchasePrice';
+  const {consensus, spread, low, high, confidence} =
+    sourceConsensus ?? createConsensus(indexedPurchasePrice?.value ?? purchasePrice, 0, 'low');
   return {
-    ...sourceValues,
-    ...(sourceConsensus ?? createConsensus(indexedPurchasePrice?.value ?? purchasePrice, 0, 'low')),
+    registryValue,
+    epcValue,
+    ownValue,
+    consensus,
+    spread,
+    low,
+    high,
+    confidence,
     method: sourceConsensus ? 'sources' : fallbackMethod,
     indexedPurchasePrice,
     market,

@@ -16,29 +16,35 @@ function startsWithWords(text: string, prefix: string): boolean {
  * A numbered address may have a town appended without a comma. A house name must be equal, because
  * `Manor Farm` and `Manor Farm Cottage` are different dwellings.
  */
-function areKeysEquivalent(first: AddressKey, second: AddressKey): boolean {
-  if (first.identifiers !== second.identifiers) {
-    return false;
-  }
+function areNamesEquivalent(first: AddressKey, second: AddressKey): boolean {
   return first.identifiers === ''
     ? first.name !== '' && first.name === second.name
     : startsWithWords(first.name, second.name) || startsWithWords(second.name, first.name);
 }
 
+/** One address may omit a building name or its street number, but no key may conflict. */
 function areAddressesEquivalent(first: ParsedAddress, second: ParsedAddress): boolean {
+  const comparablePairs = first.keys.flatMap(firstKey =>
+    second.keys
+      .filter(secondKey => secondKey.identifiers === firstKey.identifiers)
+      .map(secondKey => ({firstKey, secondKey})),
+  );
   return (
-    first.keys.some(key => areKeysEquivalent(key, second.fullKey)) ||
-    second.keys.some(key => areKeysEquivalent(key, first.fullKey))
+    comparablePairs.some(
+      ({firstKey, secondKey}) => firstKey === first.fullKey || secondKey === second.fullKey,
+    ) && comparablePairs.every(({firstKey, secondKey}) => areNamesEquivalent(firstKey, secondKey))
   );
 }
 
-/** Certificates without a UPRN count as one dwelling only if their addresses are the same. */
+/** Certificates without a UPRN count as one dwelling only if all the addresses match. */
 function isSingleDwelling(certificates: CertificateCandidate[]): boolean {
-  const uprns = new Set(certificates.map(({uprn}) => uprn));
-  const addressKeys = new Set(
-    certificates.map(({address}) => JSON.stringify(parseAddress(address).fullKey)),
+  const uprns = new Set(certificates.flatMap(({uprn}) => uprn ?? []));
+  const addresses = certificates.map(({address}) => parseAddress(address));
+  return (
+    uprns.size <= 1 &&
+    (certificates.every(({uprn}) => uprn !== null) ||
+      addresses.every(first => addresses.every(second => areAddressesEquivalent(first, second))))
   );
-  return uprns.has(null) ? uprns.size <= 2 && addressKeys.size === 1 : uprns.size === 1;
 }
 
 /**
@@ -49,17 +55,28 @@ function isSingleDwelling(certificates: CertificateCandidate[]): boolean {
 export function createCertificateMatcher<Candidate extends CertificateCandidate>(
   candidates: Candidate[],
 ): (address: string, date?: string) => Candidate | undefined {
-  const parsedCandidates = candidates
-    .toSorted((first, second) => second.registrationDate.localeCompare(first.registrationDate))
-    .map(candidate => ({candidate, parsedAddress: parseAddress(candidate.address)}));
+  const newestFirst = candidates.toSorted((first, second) =>
+    second.registrationDate.localeCompare(first.registrationDate),
+  );
+  const parsedCandidates = newestFirst.map(candidate => ({
+    candidate,
+    parsedAddress: parseAddress(candidate.address),
+  }));
 
   return (address, date) => {
     const target = parseAddress(address);
     const matches = parsedCandidates
       .filter(({parsedAddress}) => areAddressesEquivalent(parsedAddress, target))
       .map(({candidate}) => candidate);
-    return isSingleDwelling(matches)
-      ? matches.find(({registrationDate}) => date === undefined || registrationDate <= date)
-      : undefined;
+    if (!isSingleDwelling(matches)) {
+      return undefined;
+    }
+    // Another certificate of the same dwelling can spell its address differently.
+    const uprn = matches.find(match => match.uprn !== null)?.uprn;
+    return newestFirst.find(
+      candidate =>
+        (matches.includes(candidate) || candidate.uprn === uprn) &&
+        (date === undefined || candidate.registrationDate <= date),
+    );
   };
 }

@@ -17,15 +17,16 @@ export function listSectorSales(database: Database, sector: string): Promise<Com
     .execute();
 }
 
-export function listSalesWithUnfetchedFloorArea(
+/** Lists the cached sales, each with whether its floor area has been looked up. */
+export function listSaleLookups(
   database: Database,
   sector: string,
-): Promise<Sale[]> {
+): Promise<(Sale & {isFloorAreaFetched: boolean})[]> {
   return database
     .selectFrom('comparableSales')
-    .select(SALE_COLUMNS)
+    .select([...SALE_COLUMNS, 'isFloorAreaFetched'])
     .where('postcodeSector', '=', sector)
-    .where('isFloorAreaFetched', '=', false)
+    .orderBy('postcode')
     .execute();
 }
 

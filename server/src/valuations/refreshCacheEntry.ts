@@ -1,11 +1,7 @@
 import {groupBy} from '../data-sources/groupBy.js';
 import {replaceAllSeries} from '../price-index/queries.js';
 import {getFetchState, isFresh, updateFetchState, type CacheEntryId} from './cacheEntries.js';
-import {
-  listSalesWithUnfetchedFloorArea,
-  replaceSectorSales,
-  saveFloorAreas,
-} from './comparableSales.js';
+import {listSaleLookups, replaceSectorSales, saveFloorAreas} from './comparableSales.js';
 import type {ValuationTaskDependencies} from './dependencies.js';
 import {getComparablesStartDate} from './estimates.js';
 import {queueCacheRefresh, queueValuationUpdates, type Urgency} from './jobs.js';
@@ -16,6 +12,9 @@ type RefreshFunction = (
   entry: CacheEntryId,
   urgency: Urgency,
 ) => Promise<void>;
+
+/** One certificate that the provider cannot serve must not block its whole sector. */
+const MAX_FAILED_POSTCODE_SHARE = 0.05;
 
 const refreshPriceIndex: RefreshFunction = async ({database, clock, dataSources}, entry) => {
   const allSeries = await dataSources.priceIndex.fetchPriceIndex();
@@ -38,13 +37,28 @@ const refreshSales: RefreshFunction = async ({database, clock, dataSources}, ent
   });
 };
 
-/** Saves each postcode as it completes, so a retry continues where a failure interrupted it. */
-const refreshFloorAreas: RefreshFunction = async ({database, clock, dataSources}, entry) => {
+/** Saves each postcode as it completes, so the next refresh requests only what is missing. */
+const refreshFloorAreas: RefreshFunction = async (dependencies, entry) => {
+  const {database, clock, logger, dataSources} = dependencies;
   const sector = entry.cacheKey;
-  const sales = await listSalesWithUnfetchedFloorArea(database, sector);
-  for (const [postcode, postcodeSales] of groupBy(sales, sale => sale.postcode)) {
-    const floorAreas = await dataSources.certificates.fetchFloorAreas(postcode, postcodeSales);
-    await saveFloorAreas(database, sector, postcodeSales, floorAreas);
+  const salesByPostcode = groupBy(await listSaleLookups(database, sector), sale => sale.postcode);
+  let failureCount = 0;
+
+  for (const [postcode, postcodeSales] of salesByPostcode) {
+    const sales = postcodeSales.filter(sale => !sale.isFloorAreaFetched);
+    if (sales.length === 0) {
+      continue;
+    }
+    try {
+      const floorAreas = await dataSources.certificates.fetchFloorAreas(postcode, sales);
+      await saveFloorAreas(database, sector, sales, floorAreas);
+    } catch (error) {
+      failureCount += 1;
+      if (failureCount > salesByPostcode.size * MAX_FAILED_POSTCODE_SHARE) {
+        throw error;
+      }
+      logger.warn({err: error}, 'Floor area lookup failed for one postcode');
+    }
   }
   await updateFetchState(database, entry, {fetchedAt: clock(), hasFailed: false});
 };
@@ -66,7 +80,7 @@ export async function refreshCacheEntry(
 ): Promise<void> {
   const {database, clock, logger} = dependencies;
   const state = await getFetchState(database, entry);
-  // Floor areas are tracked per sale, so their refresh requests only what is missing.
+  // New sales need floor areas even if that entry is fresh.
   if (entry.dataset === 'floorAreas' || !isFresh(state, clock())) {
     try {
       await REFRESH_FUNCTIONS[entry.dataset](dependencies, entry, urgency);

@@ -8,7 +8,7 @@ async function evictUnusedSectors(database: Database, now: Date): Promise<void> 
   await sql`
     with unused_sectors as (
       select cache_key from cache_entries
-      where dataset = 'sales'
+      where dataset <> 'priceIndex'
         and (fetched_at <= ${getStaleThreshold(now)} or has_failed)
         and not exists (select from valuations where postcode_sector = cache_key)
     ), deleted_entries as (

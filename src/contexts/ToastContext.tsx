@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii} from '../constants/theme';
+import {useAppTheme} from '../hooks/useAppTheme';
 import {createRequiredContext} from './createRequiredContext';
 
 const TOAST_DURATION_MS = 5000;
@@ -17,6 +18,7 @@ export {useToast};
 
 /** Shows toasts at the top of the screen, where neither the keyboard nor a footer covers them. */
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
+  const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<string | null>(null);
   const toast = useMemo(() => ({showToast: setMessage}), []);
@@ -31,7 +33,8 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
           role="alert"
           duration={TOAST_DURATION_MS}
           onDismiss={() => setMessage(null)}
-          style={styles.toast}
+          elevation={4}
+          style={[styles.toast, {borderColor: colors.neutral}]}
           wrapperStyle={[styles.wrapper, {top: insets.top + HEADER_CLEARANCE}]}>
           {message}
         </Snackbar>
@@ -42,5 +45,5 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   wrapper: {bottom: 'auto'},
-  toast: {borderRadius: radii.button, pointerEvents: 'none'},
+  toast: {borderRadius: radii.button, borderWidth: 1, pointerEvents: 'none'},
 });

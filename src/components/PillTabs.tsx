@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MIN_TOUCH_SIZE, radii, spacing, type ColorName} from '../constants/theme';
 import {useServices} from '../contexts/ServicesContext';
 import {useAppTheme} from '../hooks/useAppTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+
+const PILL_PADDING = 6;
+const CHARACTER_WIDTH = 7.6;
 
 export interface Option<Value> {
   value: Value;
@@ -31,6 +34,7 @@ export function PillTabs<Value>({
 }: PillTabsProps<Value>): ReactElement {
   const {colors} = useAppTheme();
   const {haptics} = useServices();
+  const {fontScale} = useWindowDimensions();
 
   function selectOption(option: Option<Value>): void {
     haptics.trigger('selection');
@@ -41,13 +45,21 @@ export function PillTabs<Value>({
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
         const isSelected = option.value === value;
+        // Pills are equally wide unless a label needs more. Those that do not fit wrap.
+        const minWidth = Math.max(
+          MIN_TOUCH_SIZE,
+          option.label.length * CHARACTER_WIDTH * Math.min(fontScale, 2) + 2 * PILL_PADDING,
+        );
         return (
           <Touchable
             key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectOption(option)}
-            style={[styles.pill, {backgroundColor: colors[isSelected ? 'text' : pillColor]}]}>
+            style={[
+              styles.pill,
+              {minWidth, backgroundColor: colors[isSelected ? 'text' : pillColor]},
+            ]}>
             <AppText variant="bodyStrong" color={isSelected ? 'surface' : 'text'} align="center">
               {option.label}
             </AppText>
@@ -62,10 +74,10 @@ const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   pill: {
     flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
+    flexBasis: 0,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: PILL_PADDING,
     borderRadius: radii.pill,
   },
 });

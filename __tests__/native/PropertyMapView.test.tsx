@@ -1,5 +1,6 @@
 import {Camera, MapView, MarkerView, setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
+import {StyleSheet, View} from 'react-native';
 import {LIGHT_THEME} from '../../src/constants/theme';
 import '../../src/locales/i18n';
 import {createPropertyMapView} from '../../src/native/PropertyMapView';
@@ -30,6 +31,8 @@ const LEEDS = buildPin('Leeds');
 const BRADFORD = buildPin('Bradford', {lng: -1.75});
 const BRISTOL = buildPin('Bristol', {lat: 51.45, lng: -2.59, label: '−£48', tone: 'negative'});
 
+const FLATS = ['1', '2', '3', '4', '5'].map(id => buildPin(id));
+
 const handlers = {onPinPress: jest.fn(), onClusterPress: jest.fn(), onLoadError: jest.fn()};
 const PropertyMapView = createPropertyMapView('pk.token');
 
@@ -44,6 +47,10 @@ async function renderMap(pins: MapPin[], MapComponent = PropertyMapView): Promis
 
 function emitMapEvent(eventName: string, payload?: object): void {
   fireEvent(screen.UNSAFE_getByType(MapView), eventName, payload);
+}
+
+function getMarkerLabels(): string[] {
+  return screen.getAllByRole('button').map(marker => marker.props.accessibilityLabel);
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -102,11 +109,9 @@ describe('pins', () => {
   ])('colours the %s pin by its cashflow', async (name, backgroundColor) => {
     await renderMap([LEEDS, BRISTOL]);
 
-    const [pill] = screen
-      .getByRole('button', {name})
-      .findAll(node => String(node.type) === 'View' && !node.props.role);
+    const pill = within(screen.getByRole('button', {name})).UNSAFE_getAllByType(View).at(-1);
 
-    expect(pill).toHaveStyle({backgroundColor});
+    expect(StyleSheet.flatten(pill?.props.style)).toMatchObject({backgroundColor});
   });
 
   it('reports a pressed pin', async () => {
@@ -117,23 +122,26 @@ describe('pins', () => {
     expect(handlers.onPinPress).toHaveBeenCalledWith('Bristol');
   });
 
+  it('shows both of two pins at one position', async () => {
+    await renderMap([LEEDS, buildPin('Upstairs')]);
+
+    expect(getMarkerLabels()).toEqual(['Leeds', 'Upstairs']);
+  });
+
   it('reports every pin of a pressed cluster', async () => {
-    await renderMap([LEEDS, BRADFORD, BRISTOL]);
+    await renderMap([...FLATS, BRISTOL]);
 
-    fireEvent.press(screen.getByRole('button', {name: '2 properties in this area'}));
+    fireEvent.press(screen.getByRole('button', {name: '5 properties in this area'}));
 
-    expect(handlers.onClusterPress).toHaveBeenCalledWith(['Leeds', 'Bradford']);
+    expect(handlers.onClusterPress).toHaveBeenCalledWith(['1', '2', '3', '4', '5']);
   });
 
   it('splits a cluster after the user zooms in', async () => {
-    await renderMap([LEEDS, BRADFORD, BRISTOL]);
+    await renderMap([...FLATS, BRADFORD, BRISTOL]);
 
     emitMapEvent('mapIdle', {properties: {center: [-1.65, 53.8], zoom: 10}});
 
-    expect(screen.getAllByRole('button').map(pin => pin.props.accessibilityLabel)).toEqual([
-      'Leeds',
-      'Bradford',
-    ]);
+    expect(getMarkerLabels()).toEqual(['5 properties in this area', 'Bradford']);
   });
 
   it('mounts fewer than 100 markers for 2,000 properties', async () => {

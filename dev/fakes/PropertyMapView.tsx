@@ -5,15 +5,16 @@ import Svg, {Path} from 'react-native-svg';
 import {AppText} from '../../src/components/AppText';
 import {MapMarker} from '../../src/components/map/MapMarker';
 import {useFittedCamera} from '../../src/components/map/useFittedCamera';
-import {projectToView, type MapCamera, type Point, type Size} from '../../src/domain/mapCamera';
-import {clusterLocations, MARKER_SIZE, selectVisibleClusters} from '../../src/domain/mapClusters';
+import {projectToView, type MapViewport, type Point} from '../../src/domain/mapCamera';
+import {clusterLocations, MARKER_SIZE} from '../../src/domain/mapClusters';
+import {layOutMarkers, type Marker} from '../../src/domain/mapMarkers';
 import {useAppTheme} from '../../src/hooks/useAppTheme';
-import type {PropertyMapViewProps} from '../../src/services/interfaces';
+import type {MapPin, PropertyMapViewProps} from '../../src/services/interfaces';
 import {CITIES, COASTLINES} from './ukOutline';
 
 /** The outline has no detail to show at a closer zoom. */
-const MAX_ZOOM = 6.5;
-const ANCHOR_WIDTH = 160;
+const MAX_ZOOM = 5.8;
+const ANCHOR_WIDTH = 300;
 const LIGHT_PALETTE = {sea: '#D5E6EF', land: '#F2F5EC', coast: '#B9CCC8'};
 const DARK_PALETTE = {sea: '#0B1A22', land: '#1F2F28', coast: '#35493F'};
 
@@ -22,31 +23,27 @@ const drawCoastline = line<Point>(
   point => point.y,
 ).curve(curveCatmullRomClosed);
 
-interface MapViewport {
-  camera: MapCamera;
-  size: Size;
-}
-
 /** Draws the app's real markers on an outline of the UK. It has no tiles and no gestures. */
 export function FakePropertyMapView({
   pins,
   onPinPress,
   onClusterPress,
 }: PropertyMapViewProps): ReactElement {
-  const {view, onLayout} = useFittedCamera(pins, MAX_ZOOM);
+  const {viewport, onLayout} = useFittedCamera(pins, MAX_ZOOM);
+  const markers = viewport
+    ? layOutMarkers(clusterLocations(pins, viewport.camera.zoom), viewport)
+    : [];
   return (
     <View onLayout={onLayout} style={styles.map}>
-      {view && (
+      {viewport && (
         <>
-          <Outline {...view} />
-          <CityLabels {...view} pins={pins} />
-          {clusterLocations(pins, view.camera.zoom).map(cluster => (
-            <Anchor key={cluster[0].id} point={projectToView(cluster[0], view.camera, view.size)}>
-              <MapMarker
-                cluster={cluster}
-                onPinPress={onPinPress}
-                onClusterPress={onClusterPress}
-              />
+          <Outline {...viewport} />
+          <CityLabels {...viewport} markers={markers} />
+          {markers.map(marker => (
+            <Anchor
+              key={marker.cluster[0].id}
+              point={projectToView(marker.cluster[0], viewport.camera, viewport.size)}>
+              <MapMarker marker={marker} onPinPress={onPinPress} onClusterPress={onClusterPress} />
             </Anchor>
           ))}
         </>
@@ -67,24 +64,32 @@ function Outline({camera, size}: MapViewport): ReactElement {
   );
 }
 
-/** Clustering the cities after the pins drops each label that a marker or another label covers. */
+/** Labels the cities that are clear of the edges, of the markers and of each other. */
 function CityLabels({
   camera,
   size,
-  pins,
-}: MapViewport & Pick<PropertyMapViewProps, 'pins'>): ReactElement[] {
-  const clusters = clusterLocations([...pins, ...CITIES], camera.zoom);
-  return selectVisibleClusters(clusters, camera, size).flatMap(([location]) =>
-    'name' in location ? (
-      <Anchor key={location.name} point={projectToView(location, camera, size)}>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          {location.name}
-        </AppText>
-      </Anchor>
-    ) : (
-      []
-    ),
-  );
+  markers,
+}: MapViewport & {markers: Marker<MapPin>[]}): ReactElement[] {
+  function isClear(point: Point): boolean {
+    const isCovered = markers.some(({cluster, isExpanded}) => {
+      const {x, y} = projectToView(cluster[0], camera, size);
+      const width = (isExpanded ? cluster.length : 1) * MARKER_SIZE.width;
+      return (
+        Math.abs(x - point.x) < (width + MARKER_SIZE.width) / 2 &&
+        Math.abs(y - point.y) < MARKER_SIZE.height / 1.5
+      );
+    });
+    return !isCovered && Math.min(point.x, size.width - point.x, point.y) > MARKER_SIZE.width / 2;
+  }
+
+  const cities = CITIES.filter(city => isClear(projectToView(city, camera, size)));
+  return clusterLocations(cities, camera.zoom).map(([city]) => (
+    <Anchor key={city.name} point={projectToView(city, camera, size)}>
+      <AppText aria-hidden variant="caption" color="textSecondary">
+        {city.name}
+      </AppText>
+    </Anchor>
+  ));
 }
 
 /** Centres its child on `point`. */

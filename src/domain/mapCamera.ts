@@ -18,6 +18,11 @@ export interface Size {
   height: number;
 }
 
+export interface MapViewport {
+  camera: MapCamera;
+  size: Size;
+}
+
 export interface Padding {
   top: number;
   bottom: number;

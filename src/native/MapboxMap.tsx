@@ -4,10 +4,11 @@ import {StyleSheet} from 'react-native';
 import {MapMarker} from '../components/map/MapMarker';
 import {SHEET_OVERLAP} from '../components/map/useFittedCamera';
 import {spacing} from '../constants/theme';
-import type {MapCamera, Size} from '../domain/mapCamera';
-import {clusterLocations, selectVisibleClusters} from '../domain/mapClusters';
+import type {MapCamera, MapViewport} from '../domain/mapCamera';
+import {clusterLocations} from '../domain/mapClusters';
+import {layOutMarkers, type Marker} from '../domain/mapMarkers';
 import {useAppTheme} from '../hooks/useAppTheme';
-import type {PropertyMapViewProps} from '../services/interfaces';
+import type {MapPin, PropertyMapViewProps} from '../services/interfaces';
 
 const CAMERA_ANIMATION_MS = 400;
 // Mapbox's terms require its logo and attribution to stay visible.
@@ -15,18 +16,22 @@ const LOGO_POSITION = {left: spacing.sm, bottom: SHEET_OVERLAP + spacing.xs};
 const ATTRIBUTION_POSITION = {right: spacing.sm, bottom: SHEET_OVERLAP + spacing.xs};
 
 interface MapboxMapProps extends PropertyMapViewProps {
-  size: Size;
-  fittedCamera: MapCamera;
+  fittedViewport: MapViewport;
+}
+
+/** A marker that changes shape is remounted, so that Mapbox measures and anchors it again. */
+function getMarkerKey({cluster, isExpanded}: Marker<MapPin>): string {
+  return `${cluster[0].id}:${cluster.length}:${isExpanded}`;
 }
 
 export function MapboxMap({
   pins,
-  size,
-  fittedCamera,
+  fittedViewport,
   onLoadError,
   ...pressHandlers
 }: MapboxMapProps): ReactElement {
   const {isDark} = useAppTheme();
+  const {camera: fittedCamera, size} = fittedViewport;
   const hasStyleLoaded = useRef(false);
   const [lastIdle, setLastIdle] = useState<{camera: MapCamera; fittedCamera: MapCamera}>();
 
@@ -73,9 +78,12 @@ export function MapboxMap({
         defaultSettings={cameraStop}
         animationDuration={CAMERA_ANIMATION_MS}
       />
-      {selectVisibleClusters(clusters, camera, size).map(cluster => (
-        <MarkerView key={cluster[0].id} coordinate={[cluster[0].lng, cluster[0].lat]} allowOverlap>
-          <MapMarker cluster={cluster} {...pressHandlers} />
+      {layOutMarkers(clusters, {camera, size}).map(marker => (
+        <MarkerView
+          key={getMarkerKey(marker)}
+          coordinate={[marker.cluster[0].lng, marker.cluster[0].lat]}
+          allowOverlap>
+          <MapMarker marker={marker} {...pressHandlers} />
         </MarkerView>
       ))}
     </MapView>

@@ -23,7 +23,7 @@ export function createPropertyMapView(
 ): ComponentType<PropertyMapViewProps> {
   return function PropertyMapView(props: PropertyMapViewProps): ReactElement {
     const [isInitialised, setIsInitialised] = useState(false);
-    const {view, onLayout} = useFittedCamera(props.pins, MAX_FITTED_ZOOM);
+    const {viewport, onLayout} = useFittedCamera(props.pins, MAX_FITTED_ZOOM);
     const reportLoadError = useEffectEvent(() => props.onLoadError());
 
     useEffect(() => {
@@ -35,9 +35,7 @@ export function createPropertyMapView(
 
     return (
       <View testID="property-map" onLayout={onLayout} style={styles.container}>
-        {isInitialised && view && (
-          <MapboxMap {...props} size={view.size} fittedCamera={view.camera} />
-        )}
+        {isInitialised && viewport && <MapboxMap {...props} fittedViewport={viewport} />}
       </View>
     );
   };

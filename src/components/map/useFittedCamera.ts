@@ -6,7 +6,7 @@ import {
   fitCamera,
   UK_CAMERA,
   type Coordinates,
-  type MapCamera,
+  type MapViewport,
   type Size,
 } from '../../domain/mapCamera';
 import {MARKER_SIZE} from '../../domain/mapClusters';
@@ -16,12 +16,12 @@ export const SHEET_OVERLAP = radii.sheet;
 
 interface FittedCamera {
   /** `null` until the first layout. */
-  view: {size: Size; camera: MapCamera} | null;
+  viewport: MapViewport | null;
   onLayout(event: LayoutChangeEvent): void;
 }
 
 /**
- * Fits the camera so that every marker clears the status bar and the list. `view` keeps its
+ * Fits the camera so that every marker clears the status bar and the list. `viewport` keeps its
  * identity until the fit changes, so an unrelated edit does not undo the user's pan or zoom.
  */
 export function useFittedCamera(locations: Coordinates[], maxZoom: number): FittedCamera {
@@ -33,10 +33,10 @@ export function useFittedCamera(locations: Coordinates[], maxZoom: number): Fitt
     horizontal: MARKER_SIZE.width / 2 + spacing.xl,
   };
   const {lat, lng, zoom} = size ? fitCamera(locations, {size, padding, maxZoom}) : UK_CAMERA;
-  const view = useMemo(() => size && {size, camera: {lat, lng, zoom}}, [size, lat, lng, zoom]);
+  const viewport = useMemo(() => size && {size, camera: {lat, lng, zoom}}, [size, lat, lng, zoom]);
 
   return {
-    view,
+    viewport,
     onLayout({nativeEvent: {layout}}) {
       // A hidden tab can report an empty layout.
       if (layout.width > 0 && (layout.width !== size?.width || layout.height !== size.height)) {

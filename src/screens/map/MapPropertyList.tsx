@@ -74,6 +74,6 @@ export function MapPropertyList({content}: {content: MapContent}): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  content: {padding: spacing.lg, paddingTop: spacing.sm},
+  content: {padding: spacing.lg, paddingTop: spacing.md},
   heading: {paddingTop: spacing.md},
 });

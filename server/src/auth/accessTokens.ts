@@ -1,38 +1,27 @@
-import {errors, jwtVerify, SignJWT} from 'jose';
+import {createSigner, createVerifier} from 'fast-jwt';
 import type {Clock} from '../clock.js';
 import {ProblemError} from '../http/ProblemError.js';
 
 export interface AccessTokens {
-  sign(userId: string): Promise<string>;
+  sign(userId: string): string;
   /** Throws `unauthorized` unless the signature is valid. */
-  verify(token: string): Promise<{userId: string; isExpired: boolean}>;
+  verify(token: string): {userId: string; isExpired: boolean};
 }
 
-const ALGORITHM = 'HS256';
 const LIFETIME_SECONDS = 15 * 60;
 
-export function createAccessTokens(tokenSecret: string, clock: Clock): AccessTokens {
-  const key = Buffer.from(tokenSecret);
+/** Every request verifies a token. fast-jwt does so synchronously; jose uses the thread pool. */
+export function createAccessTokens(key: string, clock: Clock): AccessTokens {
+  const signClaims = createSigner({key, algorithm: 'HS256', noTimestamp: true});
+  const verifySignature = createVerifier({key, algorithms: ['HS256'], ignoreExpiration: true});
+  const getEpochSeconds = (): number => Math.floor(clock().getTime() / 1000);
   return {
-    sign: userId =>
-      new SignJWT()
-        .setProtectedHeader({alg: ALGORITHM})
-        .setSubject(userId)
-        .setExpirationTime(Math.floor(clock().getTime() / 1000) + LIFETIME_SECONDS)
-        .sign(key),
-
-    async verify(token) {
+    sign: userId => signClaims({sub: userId, exp: getEpochSeconds() + LIFETIME_SECONDS}),
+    verify(token) {
       try {
-        const {payload} = await jwtVerify<{sub: string}>(token, key, {
-          algorithms: [ALGORITHM],
-          currentDate: clock(),
-        });
-        return {userId: payload.sub, isExpired: false};
-      } catch (error) {
-        // jose checks the signature before the claims.
-        if (error instanceof errors.JWTExpired && error.payload.sub !== undefined) {
-          return {userId: error.payload.sub, isExpired: true};
-        }
+        const {sub, exp}: {sub: string; exp: number} = verifySignature(token);
+        return {userId: sub, isExpired: exp <= getEpochSeconds()};
+      } catch {
         throw new ProblemError('unauthorized', 'The access token is missing or invalid');
       }
     },

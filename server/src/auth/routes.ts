@@ -16,8 +16,8 @@ export function createAuthRoutes(dependencies: Dependencies): Route[] {
   const resetRequestLimiter = createRateLimiter(dependencies, 'resetRequestPerAddress');
   const resetConfirmLimiter = createRateLimiter(dependencies, 'resetConfirmPerAddress');
 
-  async function createSession(grant: RefreshGrant): Promise<Session> {
-    return {...grant, accessToken: await accessTokens.sign(grant.userId)};
+  function createSession(grant: RefreshGrant): Session {
+    return {...grant, accessToken: accessTokens.sign(grant.userId)};
   }
 
   return [

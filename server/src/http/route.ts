@@ -1,9 +1,10 @@
 import type {z} from 'zod';
 import type {Endpoint} from './endpoint.js';
+import type {JsonText} from './JsonText.js';
 import type {PreparedJson} from './PreparedJson.js';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
-type Result<Schema> = Parsed<Schema> | PreparedJson<Parsed<Schema>>;
+type Result<Schema> = Parsed<Schema> | PreparedJson<Parsed<Schema>> | JsonText;
 
 export interface RouteRequest<E extends Endpoint> {
   params: Parsed<E['params']>;
@@ -18,6 +19,8 @@ export type RouteHandler<E extends Endpoint> = E['response'] extends z.ZodType
 
 export interface Route {
   endpoint: Endpoint;
+  /** `handle` throws `account_deleted` by itself, which saves the router a query. */
+  detectsDeletedUser?: boolean;
   handle(request: {
     params: unknown;
     body: unknown;

@@ -1,10 +1,11 @@
 import express, {type Router} from 'express';
+import {JsonText} from './JsonText.js';
 import {parseInput} from './parseInput.js';
 import {PreparedJson} from './PreparedJson.js';
 import type {Route} from './route.js';
 
 /** Resolves to the id of the user that an `Authorization` header identifies, or throws a 401. */
-export type Authenticate = (authorization: string | undefined) => Promise<string>;
+export type Authenticate = (authorization: string, route: Route) => Promise<string>;
 
 const BODY_LIMIT = '100kb';
 
@@ -12,12 +13,13 @@ export function createRouter(routes: Route[], authenticate: Authenticate): Route
   const router = express.Router();
   const parseJson = express.json({limit: BODY_LIMIT});
 
-  for (const {endpoint, handle} of routes) {
+  for (const route of routes) {
+    const {endpoint, handle} = route;
     const middleware = endpoint.body ? [parseJson] : [];
     router[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
-      const isAuthenticated = endpoint.access === 'authenticated';
+      const {authorization = ''} = request.headers;
       const result = await handle({
-        userId: isAuthenticated ? await authenticate(request.headers.authorization) : null,
+        userId: endpoint.access === 'public' ? null : await authenticate(authorization, route),
         params: endpoint.params && parseInput(endpoint.params, request.params),
         body: endpoint.body && parseInput(endpoint.body, request.body),
         clientIp: request.ip ?? '',
@@ -27,6 +29,8 @@ export function createRouter(routes: Route[], authenticate: Authenticate): Route
       response.status(endpoint.status).setHeader('Cache-Control', 'no-store');
       if (result instanceof PreparedJson) {
         result.send(request, response);
+      } else if (result instanceof JsonText) {
+        response.type('json').send(result.text);
       } else if (endpoint.response) {
         response.json(result);
       } else {

@@ -22,6 +22,8 @@ export interface WorkerOptions {
 
 /** More than the four provider queues, so that a provider outage cannot occupy every slot. */
 const CONCURRENCY = 6;
+const POLL_INTERVAL_MS = 500;
+const QUEUE_UNLOCK_DELAY_MS = 25;
 const MAX_RECOVERY_INTERVAL_MS = 15_000;
 
 export function createRunnerOptions(pool: pg.Pool, tasks: TaskList, logger: Logger): RunnerOptions {
@@ -57,7 +59,14 @@ export async function startWorker(options: WorkerOptions): Promise<() => Promise
     const newRunner = await run({
       ...createRunnerOptions(pool, tasks, logger),
       concurrency: CONCURRENCY,
+      pollInterval: POLL_INTERVAL_MS,
       parsedCronItems: parseCronItems(cronItems),
+    });
+    // A named queue unlocks just after its job completes, when the worker has already gone idle.
+    newRunner.events.on('job:complete', ({worker, job}) => {
+      if (job.job_queue_id !== null) {
+        setTimeout(() => worker.workerPool.nudge(1), QUEUE_UNLOCK_DELAY_MS).unref();
+      }
     });
     newRunner.events.once('pool:fatalError', () => {
       runner = undefined;

@@ -1,16 +1,22 @@
 import type {Dependencies} from '../dependencies.js';
 import {defineRoute, type Route} from '../http/route.js';
+import {defineListRoute, type RecordList} from '../sync/listRecords.js';
 import {deleteRecord} from '../sync/records.js';
 import {mortgageEndpoints} from './endpoints.js';
-import {listMortgages} from './queries.js';
 import {saveMortgage} from './saveMortgage.js';
 
+const MORTGAGE_LIST: RecordList = {
+  endpoint: mortgageEndpoints.listMortgages,
+  table: 'mortgages',
+  orderField: 'id',
+};
+
 export function createMortgageRoutes(
-  dependencies: Pick<Dependencies, 'database' | 'clock'>,
+  dependencies: Pick<Dependencies, 'database' | 'pool' | 'clock'>,
 ): Route[] {
   const {database} = dependencies;
   return [
-    defineRoute(mortgageEndpoints.listMortgages, ({userId}) => listMortgages(database, userId)),
+    defineListRoute(dependencies, MORTGAGE_LIST),
     defineRoute(mortgageEndpoints.putMortgage, ({userId, params, body}) =>
       saveMortgage(dependencies, userId, params.id, body),
     ),

@@ -1,16 +1,22 @@
 import type {Dependencies} from '../dependencies.js';
 import {defineRoute, type Route} from '../http/route.js';
+import {defineListRoute, type RecordList} from '../sync/listRecords.js';
 import {deleteRecord} from '../sync/records.js';
 import {propertyEndpoints} from './endpoints.js';
-import {listProperties} from './queries.js';
 import {saveProperty} from './saveProperty.js';
 
+export const PROPERTY_LIST: RecordList = {
+  endpoint: propertyEndpoints.listProperties,
+  table: 'properties',
+  orderField: 'createdAt',
+};
+
 export function createPropertyRoutes(
-  dependencies: Pick<Dependencies, 'database' | 'clock'>,
+  dependencies: Pick<Dependencies, 'database' | 'pool' | 'clock'>,
 ): Route[] {
   const {database} = dependencies;
   return [
-    defineRoute(propertyEndpoints.listProperties, ({userId}) => listProperties(database, userId)),
+    defineListRoute(dependencies, PROPERTY_LIST),
     defineRoute(propertyEndpoints.putProperty, ({userId, params, body}) =>
       saveProperty(dependencies, userId, params.id, body),
     ),

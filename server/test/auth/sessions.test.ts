@@ -28,9 +28,7 @@ describe('an access token', () => {
 
   it('is refused if another secret signed it', async () => {
     const {userId} = await signUp(api);
-    const accessToken = await createAccessTokens('x'.repeat(32), api.dependencies.clock).sign(
-      userId,
-    );
+    const accessToken = createAccessTokens('x'.repeat(32), api.dependencies.clock).sign(userId);
 
     const {body} = await getProfile(api, accessToken);
 

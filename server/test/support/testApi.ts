@@ -63,7 +63,7 @@ export async function createTestApi(overrides: Partial<Dependencies> = {}): Prom
     const email = `${userId}@quoin.test`;
     await database.insertInto('users').values({id: userId, email, createdAt: clock()}).execute();
     await grantTier(database, userId, tier, clock());
-    const accessToken = await longLivedTokens.sign(userId);
+    const accessToken = longLivedTokens.sign(userId);
     const request = supertest.agent(server).auth(accessToken, {type: 'bearer'});
     return {userId, email, accessToken, request};
   }

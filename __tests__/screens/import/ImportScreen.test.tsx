@@ -109,7 +109,7 @@ describe('completing a row', () => {
   it('imports a property with the values that the user adds', async () => {
     const {account} = await importFile(buildCsv([{'Purchase Date': undefined, Type: 'HMO'}]));
 
-    await pressControl('Complete Property details, row 2');
+    await pressControl('Fill in Property details, row 2');
     await pressControl('Semi', 'radio');
     await chooseDate('Purchase date', '2004-09-01');
     await pressControl('Done');
@@ -123,7 +123,7 @@ describe('completing a row', () => {
   it('imports an expired fix once it has a follow-on rate', async () => {
     const {account} = await importFile(buildCsv([{'Product End': '31/01/2025', SVR: ''}]));
 
-    await pressControl('Complete Example Bank, row 2');
+    await pressControl('Fill in Example Bank, row 2');
     await fillFields({'Follow-on rate': '8.24'});
     await pressControl('Done');
     await pressControl('Import 1 property');
@@ -133,9 +133,19 @@ describe('completing a row', () => {
     ]);
   });
 
+  it('imports a property without a mortgage that the user removes', async () => {
+    const {account} = await importFile(buildCsv([{Lender: 'Paid off', Balance: ''}]));
+
+    await pressControl('Fill in Paid off, row 2');
+    await pressControl('Import without this mortgage');
+    await pressControl('Import 1 property');
+
+    expect([account.properties.size, account.mortgages.size]).toEqual([1, 0]);
+  });
+
   it('returns to the preview when the editor is closed', async () => {
     await importFile(buildCsv([{Type: 'HMO'}]));
-    await pressControl('Complete Property details, row 2');
+    await pressControl('Fill in Property details, row 2');
 
     await pressControl('Close');
 
@@ -144,7 +154,7 @@ describe('completing a row', () => {
 
   it('asks before completed rows are abandoned', async () => {
     await importFile(buildCsv([{Type: 'HMO'}]));
-    await pressControl('Complete Property details, row 2');
+    await pressControl('Fill in Property details, row 2');
     await pressControl('Semi', 'radio');
     await pressControl('Done');
 
@@ -187,17 +197,17 @@ describe('importing', () => {
     await pressControl('Import 200 properties');
     await advanceTime(5000);
 
-    expect(screen.getByLabelText('Sent to your account: 200 of 200')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Properties and mortgages sent: 400 of 400')).toBeOnTheScreen();
     expect([account.properties.size, account.mortgages.size]).toEqual([200, 200]);
   });
 
-  it('counts a property as sent only with its mortgages', async () => {
+  it('shows progress while a record is still queued', async () => {
     const {server} = await importFile(buildCsv(buildNumberedRows(3)));
     server.injectFault({request: 'PUT /mortgages', status: 409});
 
     await pressControl('Import 3 properties');
 
-    expect(screen.getByLabelText('Sent to your account: 2 of 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Properties and mortgages sent: 5 of 6')).toBeOnTheScreen();
   });
 
   it('says that an offline import is saved on the phone', async () => {

@@ -15,7 +15,7 @@ export interface RowGroup {
   firstRowNumber: number;
   rows: RowReading[];
   mortgageRows: RowReading[];
-  /** Rows with more cells than the header, whose values may be under the wrong columns. */
+  /** Rows with more cells than the header: an unquoted comma, as in £1,055, shifts later cells. */
   misalignedRowNumbers: number[];
 }
 
@@ -55,13 +55,6 @@ function getRowSignature({fields}: RowReading): string {
   return SIGNATURE_FIELDS.map(name => fields[name]?.value ?? fields[name]?.cellText).join('\t');
 }
 
-/** An unquoted comma, as in £1,055, adds a cell. A delimiter that ends every row does not count. */
-function createAlignmentCheck({headers, rows}: Sheet): (row: SheetRow) => boolean {
-  const isEveryRowLonger = rows.every(row => row.cells.length > headers.length);
-  return ({cells}) =>
-    isEveryRowLonger ? cells.slice(headers.length).some(Boolean) : cells.length > headers.length;
-}
-
 /** Merged cells export as empty, so a further mortgage may have no property cells, or no postcode. */
 function continuesGroup({fields}: RowReading, group: RowGroup): boolean {
   return fields.addressLine
@@ -84,7 +77,6 @@ export function groupRows(
   const groupByKey = new Map<string, RowGroup>();
   const signatures = new Set<string>();
   const skippedRows: SkippedRow[] = [];
-  const isMisaligned = createAlignmentCheck(sheet);
   let previousKey = '';
 
   for (const sheetRow of sheet.rows) {
@@ -116,7 +108,7 @@ export function groupRows(
     if (hasMortgage(row.fields)) {
       group.mortgageRows.push(row);
     }
-    if (isMisaligned(sheetRow)) {
+    if (sheetRow.cells.length > sheet.headers.length) {
       group.misalignedRowNumbers.push(rowNumber);
     }
   }

@@ -2,6 +2,8 @@ import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
 import {RecordForm} from '../../components/forms/RecordForm';
 import {useLeaveGuard} from '../../components/forms/useLeaveGuard';
 import {useRecordForm} from '../../components/forms/useRecordForm';
@@ -77,7 +79,14 @@ export function DraftStep({
   onChange,
   onClose,
 }: DraftStepProps): ReactElement {
+  const {t} = useTranslation();
   const today = useToday();
+
+  function removeMortgage(): void {
+    onChange({...entry, mortgages: entry.mortgages.filter(draft => draft !== mortgage)});
+    onClose();
+  }
+
   if (mortgage) {
     return (
       <DraftForm
@@ -90,7 +99,15 @@ export function DraftStep({
           })
         }
         onClose={onClose}>
+        <AppText color="textSecondary" align="center" numberOfLines={2}>
+          {entry.property.values.addressLine}
+        </AppText>
         <MortgageSections />
+        <Button
+          variant="secondary"
+          label={t('import.entry.removeMortgage')}
+          onPress={removeMortgage}
+        />
       </DraftForm>
     );
   }

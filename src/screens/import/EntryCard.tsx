@@ -72,7 +72,7 @@ function DraftSummary({title, draft, lines, onEdit, children}: DraftSummaryProps
     <View style={styles.summary}>
       <Divider bold />
       <Row>
-        <AppText variant="bodyStrong" style={styles.shrinking}>
+        <AppText variant="bodyStrong" style={styles.draftTitle}>
           {title}
         </AppText>
         <TextButton
@@ -189,8 +189,9 @@ export function EntryCard({
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: 2},
+  summary: {gap: spacing.xs},
   shrinking: {flexShrink: 1},
-  editButton: {marginBottom: -spacing.md, marginTop: -spacing.xs},
-  toggleButton: {marginBottom: -spacing.md, marginTop: -spacing.sm},
+  draftTitle: {flexShrink: 1, marginTop: spacing.xs},
+  editButton: {alignItems: 'flex-end', marginBottom: -spacing.sm, marginTop: -spacing.xs},
+  toggleButton: {alignItems: 'flex-end', marginBottom: -spacing.md, marginTop: -spacing.sm},
 });

@@ -90,17 +90,17 @@ export function FileStep({onRead}: {onRead(file: ImportFile): void}): ReactEleme
       )}
       <RowGroup>
         <ListRow
-          icon="numeric-1"
+          icon="file-delimited-outline"
           title={t('import.start.saveTitle')}
           subtitle={t('import.start.saveDetail')}
         />
         <ListRow
-          icon="numeric-2"
+          icon="table-column"
           title={t('import.start.headingsTitle')}
           subtitle={t('import.start.headingsDetail')}
         />
         <ListRow
-          icon="numeric-3"
+          icon="playlist-edit"
           title={t('import.start.gapsTitle')}
           subtitle={t('import.start.gapsDetail')}
         />

@@ -15,27 +15,22 @@ import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/routeTypes';
 
 interface SyncProgress {
-  /** The properties that the server holds together with all their mortgages. */
   syncedCount: number;
+  recordCount: number;
   stage: 'sending' | 'waiting' | 'partlyRefused' | 'finished';
 }
 
 function useSyncProgress({properties, mortgages}: ImportRecords): SyncProgress {
   const unsyncedChanges = useAccountState(state => state.unsyncedChanges);
   const isOnline = useAccountState(state => state.connection === 'online');
-  const propertyIdByRecordId = new Map([
-    ...properties.map(({id}) => [id, id] as const),
-    ...mortgages.map(({id, propertyId}) => [id, propertyId] as const),
-  ]);
-  const changes = unsyncedChanges.filter(change => propertyIdByRecordId.has(change.recordId));
-  const syncedCount =
-    properties.length -
-    new Set(changes.map(change => propertyIdByRecordId.get(change.recordId))).size;
+  const recordIds = new Set([...properties, ...mortgages].map(record => record.id));
+  const changes = unsyncedChanges.filter(change => recordIds.has(change.recordId));
+  const counts = {syncedCount: recordIds.size - changes.length, recordCount: recordIds.size};
 
   if (changes.some(change => change.syncStatus === 'pending')) {
-    return {syncedCount, stage: isOnline ? 'sending' : 'waiting'};
+    return {...counts, stage: isOnline ? 'sending' : 'waiting'};
   }
-  return {syncedCount, stage: changes.length > 0 ? 'partlyRefused' : 'finished'};
+  return {...counts, stage: changes.length > 0 ? 'partlyRefused' : 'finished'};
 }
 
 export function ProgressStep({records}: {records: ImportRecords}): ReactElement {
@@ -43,7 +38,7 @@ export function ProgressStep({records}: {records: ImportRecords}): ReactElement 
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
   const today = useToday();
   const requestReminderPermission = useReminderPermissionRequest();
-  const {syncedCount, stage} = useSyncProgress(records);
+  const {syncedCount, recordCount, stage} = useSyncProgress(records);
   const propertyCount = records.properties.length;
 
   function openDashboard(): void {
@@ -63,9 +58,9 @@ export function ProgressStep({records}: {records: ImportRecords}): ReactElement 
           <Card>
             <LineItem
               label={t('import.progress.label')}
-              value={t('import.progress.count', {syncedCount, propertyCount})}
+              value={t('import.progress.count', {syncedCount, recordCount})}
             />
-            <ProgressBar fraction={syncedCount / propertyCount} />
+            <ProgressBar fraction={syncedCount / recordCount} />
           </Card>
         </StateMessage>
       </ScrollScreen>

@@ -29,7 +29,7 @@ export function useSessionAccount(): Account | null {
 
 function formatNotice(t: TFunction, notice: SessionNotice): string {
   if ('labels' in notice) {
-    const label = notice.labels[0] || t('sync.recordTypes.profile');
+    const label = notice.labels[0] || t('sync.profileLabel');
     return t(`sync.notices.${notice.type}`, {count: notice.labels.length, label});
   }
   return t(`sync.notices.${notice.type}`);

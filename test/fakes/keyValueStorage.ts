@@ -9,6 +9,15 @@ export interface FakeKeyValueStorage extends KeyValueStorage {
   remainingWriteCount: number;
 }
 
+/** The limit of AsyncStorage on Android 11 and earlier. */
+const MAX_KEY_COUNT = 999;
+
+function assertKeyCount(keys: string[]): void {
+  if (keys.length > MAX_KEY_COUNT) {
+    throw new Error(`Too many SQL variables: keyCount=${keys.length}`);
+  }
+}
+
 export function createFakeKeyValueStorage(): FakeKeyValueStorage {
   function assertReadable(): void {
     if (storage.isReadFailing) {
@@ -17,6 +26,7 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
   }
 
   function recordWrite(keys: string[]): void {
+    assertKeyCount(keys);
     if (storage.remainingWriteCount === 0) {
       throw new Error('Fake write failed: remainingWriteCount=0');
     }
@@ -35,6 +45,7 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
     },
     async getMany(keys) {
       assertReadable();
+      assertKeyCount(keys);
       return Object.fromEntries(keys.map(key => [key, storage.entries.get(key) ?? null]));
     },
     async setMany(entries) {

@@ -1,10 +1,11 @@
 import {screen} from '@testing-library/react-native';
+import type {AccountActions} from '../../../src/services/account/types';
 import {buildId, buildMortgage, buildProperty} from '../../../test/builders';
 import {Device} from '../../../test/device';
+import {openTab, pressButton} from '../../../test/navigation';
 import {renderApp, type RenderAppOptions, type TestApp} from '../../../test/renderApp';
 import {getRents} from '../../../test/syncScenario';
-import {editRent, pressButton} from '../../../test/syncSteps';
-import type {AccountActions} from '../../../src/services/account/types';
+import {editRent} from '../../../test/syncSteps';
 
 const TWO_PROPERTIES = [
   buildProperty(),
@@ -53,7 +54,7 @@ describe('SyncStatusScreen', () => {
   it('says when everything is saved', async () => {
     const app = await renderApp();
 
-    await pressButton(app, 'Settings');
+    await openTab(app, 'Settings');
     await pressButton(app, /^Sync status/);
 
     expect(screen.getByText('Everything is saved to your account')).toBeOnTheScreen();
@@ -73,8 +74,8 @@ describe('SyncStatusScreen', () => {
 
     expect(screen.getByText('3 changes are waiting to sync')).toBeOnTheScreen();
     expect(screen.getByText('Tax details')).toBeOnTheScreen();
-    expect(screen.getByText('Property, deleted')).toBeOnTheScreen();
-    expect(screen.getByText('Mortgage on 14 Albion Street')).toBeOnTheScreen();
+    expect(screen.getByText('Property deleted')).toBeOnTheScreen();
+    expect(screen.getByText('Mortgage added to 14 Albion Street')).toBeOnTheScreen();
   });
 
   it('sends a change in backoff on "Sync now"', async () => {
@@ -116,6 +117,18 @@ describe('SyncStatusScreen', () => {
     await pressButton(app, 'Discard change');
 
     expect(screen.getByText('Everything is saved to your account')).toBeOnTheScreen();
+  });
+
+  it('warns that discarding a new property removes it', async () => {
+    const app = await openWithPlanRefusal();
+
+    await pressButton(app, 'Discard change to 3 Mill Lane');
+
+    expect(
+      screen.getByText(
+        "3 Mill Lane isn't in your account, so it will be removed from this phone, with its mortgages.",
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('keeps a refused change when the discard is cancelled', async () => {

@@ -166,6 +166,45 @@ describe('a large portfolio', () => {
     expect(device.services.keyValueStorage.writes.map(keys => keys.length)).toEqual([201]);
   });
 
+  it('is stored, read and removed past the limit of 999 keys per storage call', async () => {
+    const {device} = await startScenario({properties: buildProperties(1000)});
+    await device.setConnected(false);
+
+    await device.restart();
+    expect(device.state.properties).toHaveLength(1000);
+    await device.session.actions.signOut();
+
+    expect(device.services.keyValueStorage.entries.size).toBe(0);
+  });
+
+  it('has no property without its mortgage after a kill during the import', async () => {
+    const {device} = await startScenario({properties: []});
+    const properties = buildProperties(600);
+    const mortgages = properties.map(({id}, index) =>
+      buildMortgage({id: buildId(1000 + index), propertyId: id}),
+    );
+    await device.setConnected(false);
+    device.services.keyValueStorage.remainingWriteCount = 1;
+    await expect(device.actions.importRecords({properties, mortgages})).rejects.toThrow(
+      'Fake write failed',
+    );
+
+    await device.restart();
+
+    expect([device.state.properties.length, device.state.mortgages.length]).toEqual([399, 399]);
+  });
+
+  it('is pulled in full after a kill during sign-out', async () => {
+    const {device} = await startScenario({properties: buildProperties(600)});
+    device.services.keyValueStorage.remainingWriteCount = 1;
+    await device.session.actions.signOut();
+    device.services.keyValueStorage.remainingWriteCount = Infinity;
+
+    await device.restart();
+
+    expect(device.state.properties).toHaveLength(600);
+  });
+
   it('keeps the order of the import through the sync', async () => {
     const {device} = await startScenario({properties: []});
 

@@ -38,6 +38,7 @@ describe('a refused change', () => {
         recordId: buildId(3),
         label: '3 Mill Lane',
         operation: 'save',
+        isNew: true,
         syncStatus: 'refused',
         refusalCode: 'plan_limit_reached',
       },

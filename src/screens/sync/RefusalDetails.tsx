@@ -66,10 +66,10 @@ export function RefusalDetails({
 
   async function confirmDiscard(): Promise<void> {
     const messageKey =
-      change.recordType === 'property' ? 'discardPropertyMessage' : 'discardMessage';
+      change.isNew && change.recordType !== 'profile' ? change.recordType : 'revert';
     const isConfirmed = await requestConfirmation({
       title: t('sync.change.discardTitle'),
-      message: t(`sync.change.${messageKey}`, {label: title}),
+      message: t(`sync.change.discardMessages.${messageKey}`, {label: title}),
       confirmLabel: t('sync.change.discardConfirm'),
       isDestructive: true,
     });

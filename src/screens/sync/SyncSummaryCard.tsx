@@ -34,7 +34,9 @@ export function SyncSummaryCard(): ReactElement {
       <AppText role="heading" variant="title" color="onHero">
         {getHeadline()}
       </AppText>
-      <AppText color="onHeroSecondary">{t('sync.summary.explanation')}</AppText>
+      {refusedCount === 0 && (
+        <AppText color="onHeroSecondary">{t('sync.summary.explanation')}</AppText>
+      )}
       <Button
         label={t('sync.summary.syncNow')}
         icon="sync"

@@ -22,16 +22,17 @@ export function UnsyncedChangeCard({change}: {change: UnsyncedChange}): ReactEle
     const mortgage = mortgages.find(({id}) => id === recordId);
     return mortgage && properties.find(({id}) => id === mortgage.propertyId);
   });
-  const title = change.label || t('sync.recordTypes.profile');
+  const title = change.label || t('sync.profileLabel');
 
   function getSubtitle(): string | undefined {
     if (recordType === 'profile') {
       return undefined;
     }
-    const description = mortgagedProperty
-      ? t('sync.change.mortgageOn', {address: mortgagedProperty.addressLine})
-      : t(`sync.recordTypes.${recordType}`);
-    return change.operation === 'delete' ? t('sync.change.deleted', {description}) : description;
+    const saveType = change.isNew ? 'added' : 'edited';
+    const changeType = change.operation === 'delete' ? 'deleted' : saveType;
+    return t(`sync.change.descriptions.${recordType}.${changeType}`, {
+      address: mortgagedProperty?.addressLine,
+    });
   }
 
   return (

@@ -36,12 +36,13 @@ export function createAccountActions(context: SyncContext, engine: SyncEngine): 
     deleteMortgage: id => runEdit([id], edit => writeDeletion(edit, tables.mortgages, id)),
     importRecords: ({properties, mortgages}) =>
       runEdit([], edit => {
+        // Mortgages stay hidden without their property, so an import cut short understates no debt.
+        mortgages.forEach(({id, ...fields}) => writeMortgage(edit, id, fields));
         // One millisecond apart and ending now, so that `createdAt` keeps the order of the file.
         properties.forEach(({id, ...fields}, index) => {
           const serverTimeMs = edit.serverTimeMs - (properties.length - 1 - index);
           writeProperty({...edit, serverTimeMs}, id, fields);
         });
-        mortgages.forEach(({id, ...fields}) => writeMortgage(edit, id, fields));
       }),
     updateProfile: fields =>
       runEdit([...tables.profile.entries.keys()], edit => writeProfile(edit, fields)),

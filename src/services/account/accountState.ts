@@ -49,14 +49,17 @@ function listChanges<Value extends RecordValue>(
   collection: RecordCollection<Value>,
   records: StoredRecord<Value>[],
 ): UnsyncedChange[] {
-  return records.filter(isUnsynced).map(({value, operation, syncStatus, refusalCode}) => ({
-    recordType: collection.recordType,
-    recordId: value.id,
-    label: collection.getLabel(value),
-    operation,
-    syncStatus,
-    refusalCode,
-  }));
+  return records
+    .filter(isUnsynced)
+    .map(({value, serverValue, operation, syncStatus, refusalCode}) => ({
+      recordType: collection.recordType,
+      recordId: value.id,
+      label: collection.getLabel(value),
+      operation,
+      isNew: serverValue === null,
+      syncStatus,
+      refusalCode,
+    }));
 }
 
 /** Derives what screens read from `tables`. A field equal to that of `previous` keeps its identity. */

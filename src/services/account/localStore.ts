@@ -1,5 +1,6 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import type {KeyValueStorage, Unsubscribe} from '../interfaces';
+import {readInBatches, removeInBatches, writeInBatches} from './batchedStorage';
 import {createTables, type Table, type Tables} from './tables';
 
 const SCHEMA_VERSION = 1;
@@ -39,17 +40,24 @@ function getKeyPrefix(userId: string): string {
   return `account/${userId}/`;
 }
 
-export async function listUserKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
+async function listUserKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
   const keyPrefix = getKeyPrefix(userId);
   const keys = await storage.getAllKeys();
   return keys.filter(key => key.startsWith(keyPrefix));
+}
+
+/** ETags go first, so that the next pull restores whatever an interrupted removal took. */
+export async function removeLocalStore(storage: KeyValueStorage, userId: string): Promise<void> {
+  const keys = await listUserKeys(storage, userId);
+  const etagKeys = keys.filter(key => key.startsWith(`${getKeyPrefix(userId)}etags/`));
+  await removeInBatches(storage, [...new Set([...etagKeys, ...keys])]);
 }
 
 async function readTables(storage: KeyValueStorage, userId: string): Promise<Tables> {
   const tables = createTables();
   const tableList: Table<unknown>[] = Object.values(tables);
   const keys = await listUserKeys(storage, userId);
-  const jsonByKey = await storage.getMany(keys);
+  const jsonByKey = await readInBatches(storage, keys);
 
   for (const key of keys) {
     const [tableName, ...idSegments] = key.slice(getKeyPrefix(userId).length).split('/');
@@ -65,23 +73,19 @@ async function readTables(storage: KeyValueStorage, userId: string): Promise<Tab
 
 async function storeWrites(storage: KeyValueStorage, writes: Map<string, Write>): Promise<void> {
   const removedKeys: string[] = [];
-  const jsonByKey: Record<string, string> = {};
+  const jsonEntries: [string, string][] = [];
   writes.forEach(({value}, key) => {
     if (value === undefined) {
       removedKeys.push(key);
     } else {
       const entry: StoredEntry = {schemaVersion: SCHEMA_VERSION, data: value};
-      jsonByKey[key] = JSON.stringify(entry);
+      jsonEntries.push([key, JSON.stringify(entry)]);
     }
   });
 
   // Removals go first, so that a kill between the calls cannot store an ETag ahead of its data.
-  if (removedKeys.length > 0) {
-    await storage.removeMany(removedKeys);
-  }
-  if (removedKeys.length < writes.size) {
-    await storage.setMany(jsonByKey);
-  }
+  await removeInBatches(storage, removedKeys);
+  await writeInBatches(storage, jsonEntries);
 }
 
 /** Rejects if any entry is unreadable, so that a partial store is never shown or written back. */

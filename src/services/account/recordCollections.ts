@@ -28,6 +28,8 @@ export interface RecordCollections {
 }
 
 function removeProperties(tables: Tables, transaction: Transaction, ids: string[]): string[] {
+  ids.forEach(id => transaction.removeEntry(tables.properties, id));
+
   const removedIds = new Set(ids);
   const idsWithEditedMortgage = new Set<string>();
   for (const mortgage of listValues(tables.mortgages)) {
@@ -41,7 +43,6 @@ function removeProperties(tables: Tables, transaction: Transaction, ids: string[
 
   return ids.flatMap(id => {
     const property = tables.properties.entries.get(id);
-    transaction.removeEntry(tables.properties, id);
     const hadEdit = hasUnsyncedSave(property) || idsWithEditedMortgage.has(id);
     return property && hadEdit && !isDeleted(property) ? [property.value.addressLine] : [];
   });

@@ -25,6 +25,8 @@ export interface UnsyncedChange {
   /** The property's address line or the mortgage's lender. Empty for the profile. */
   label: string;
   operation: 'save' | 'delete';
+  /** Whether the account has no version of the record. */
+  isNew: boolean;
   syncStatus: 'pending' | 'refused';
   refusalCode: ProblemCode | null;
 }
@@ -68,7 +70,7 @@ export interface AccountActions {
   deleteProperty(id: string): Promise<void>;
   saveMortgage(id: string, fields: MortgageFields): Promise<void>;
   deleteMortgage(id: string): Promise<void>;
-  /** Stores many new records in one write. */
+  /** Stores many new records in one transaction. */
   importRecords(records: {
     properties: (PropertyFields & {id: string})[];
     mortgages: (MortgageFields & {id: string})[];

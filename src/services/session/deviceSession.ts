@@ -1,4 +1,4 @@
-import {listUserKeys} from '../account/localStore';
+import {removeLocalStore} from '../account/localStore';
 import type {Services, SessionTokens} from '../interfaces';
 
 /**
@@ -33,13 +33,15 @@ export async function writeDeviceSession(
   await keyValueStorage.setMany({[SIGNED_IN_USER_KEY]: tokens.userId});
 }
 
-/** The user's data and the signed-in key go in one call, so a kill cannot leave only one of them. */
+/** Data goes first, so that a kill cannot leave it behind on a device that appears signed out. */
 export async function clearDeviceSession(
   {tokenStorage, keyValueStorage}: DeviceStorage,
   userId: string,
   {keepData}: {keepData: boolean},
 ): Promise<void> {
-  const dataKeys = keepData ? [] : await listUserKeys(keyValueStorage, userId);
-  await keyValueStorage.removeMany([...dataKeys, SIGNED_IN_USER_KEY]);
+  if (!keepData) {
+    await removeLocalStore(keyValueStorage, userId);
+  }
+  await keyValueStorage.removeMany([SIGNED_IN_USER_KEY]);
   await tokenStorage.clearTokens();
 }

@@ -85,7 +85,11 @@ export function createSession(
       initialTokens: tokens,
       onSessionEnd(reason) {
         if (user.endReason === null) {
-          void endSession(user, reason).then(() => onNotice({type: reason}));
+          void endSession(user, reason).then(() => {
+            if (state.getState().status === 'signedOut') {
+              onNotice({type: reason});
+            }
+          });
         }
       },
     });

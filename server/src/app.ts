@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {createAccessTokens} from './auth/accessTokens.js';
@@ -16,7 +15,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   const app = express();
   app.set('trust proxy', trustedProxyCount);
-  app.use(createRequestLogger(logger), helmet(), compression());
+  app.use(createRequestLogger(logger), helmet());
   app.use(createRouter(createRoutes(dependencies), authenticate));
   app.use(() => {
     throw new ProblemError('not_found', 'No route matches the method and path');

@@ -8,7 +8,7 @@ import {connectDatabase} from './database/database.js';
 import {prepareDatabase} from './database/prepareDatabase.js';
 import type {Dependencies} from './dependencies.js';
 import {exitWithError, parseEnvironment, portSchema} from './environment.js';
-import {createLogger} from './logger.js';
+import {createBufferedDestination, createLogger} from './logger.js';
 import {startServer} from './startServer.js';
 import {DEFAULT_STOCK_SERIES_DIRECTORY, loadStockSeries} from './stock-series/seriesFiles.js';
 import {APPLICATION_ID} from './subscription/stores/products.js';
@@ -37,7 +37,7 @@ const environmentSchema = z.object({
 async function main(): Promise<void> {
   const environment = parseEnvironment(environmentSchema, process.env);
   const {DATABASE_URL: databaseUrl, HOST: host, PORT: port} = environment;
-  const logger = createLogger(environment.LOG_LEVEL);
+  const logger = createLogger(environment.LOG_LEVEL, createBufferedDestination(process.stdout.fd));
   const dependencies: Dependencies = {
     ...connectDatabase(databaseUrl, logger),
     clock: systemClock,

@@ -7,6 +7,8 @@ import type {Tables} from './tables.js';
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Releases the locks of a replica that vanished without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** pg's defaults turn a `date` into local midnight, and `numeric` and `bigint` into strings. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -18,7 +20,11 @@ function createTypeParsers(): pg.TypeOverrides {
 }
 
 export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...config});
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    ...config,
+  });
   // An `error` event without a listener ends the process. The pool replaces the connection.
   pool.on('connect', client => {
     client.on('error', error => logger.warn({err: error}, 'Database connection lost'));

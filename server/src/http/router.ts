@@ -1,8 +1,7 @@
 import express, {type Router} from 'express';
-import {JsonText} from './JsonText.js';
 import {parseInput} from './parseInput.js';
-import {PreparedJson} from './PreparedJson.js';
 import type {Route} from './route.js';
+import {sendJson} from './sendJson.js';
 
 /** Resolves to the id of the user that an `Authorization` header identifies, or throws a 401. */
 export type Authenticate = (authorization: string, route: Route) => Promise<string>;
@@ -27,12 +26,8 @@ export function createRouter(routes: Route[], authenticate: Authenticate): Route
 
       // The app stores ETags itself. Personal data must not reach an HTTP cache.
       response.status(endpoint.status).setHeader('Cache-Control', 'no-store');
-      if (result instanceof PreparedJson) {
-        result.send(request, response);
-      } else if (result instanceof JsonText) {
-        response.type('json').send(result.text);
-      } else if (endpoint.response) {
-        response.json(result);
+      if (endpoint.response) {
+        sendJson(request, response, result);
       } else {
         response.end();
       }

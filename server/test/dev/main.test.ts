@@ -1,15 +1,13 @@
 import supertest from 'supertest';
-import {expect, inject, it} from 'vitest';
+import {expect, it} from 'vitest';
 import {seedTestLogins} from '../../dev/seed/seedTestLogins.js';
 import {spawnServer, waitForUrl} from '../support/serverProcess.js';
 import {createTestApi} from '../support/testApi.js';
-import {getDatabaseName, replaceDatabaseName} from '../../dev/databaseServer.js';
+import {generateDatabaseUrl} from '../support/testDatabase.js';
 
 it('creates a missing database and seeds the Pro login', async () => {
-  const templateUrl = inject('templateDatabaseUrl');
-  const databaseUrl = replaceDatabaseName(templateUrl, `${getDatabaseName(templateUrl)}_dev`);
   const server = spawnServer('dev/main.ts', {
-    DATABASE_URL: databaseUrl,
+    DATABASE_URL: generateDatabaseUrl(),
     PORT: '0',
     MARKET_DATA_SOURCE: '',
     MARKET_DATA_DIRECTORY: '',

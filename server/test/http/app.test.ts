@@ -65,6 +65,15 @@ it('sets security headers and forbids caching', async () => {
   expect(headers).not.toHaveProperty('x-powered-by');
 });
 
+it('compresses a long list', async () => {
+  const user = await api.createUser();
+  await Promise.all(Array.from({length: 25}, () => createProperty(user)));
+
+  const {body} = await user.request.get('/properties').expect('Content-Encoding', 'gzip');
+
+  expect(body).toHaveLength(25);
+});
+
 it('logs the route pattern, without the id, token or body', async () => {
   const user = await api.createUser();
   const id = randomUUID();

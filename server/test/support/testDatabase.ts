@@ -16,13 +16,17 @@ export interface TestDatabase {
   close(): Promise<void>;
 }
 
-/** Creates a migrated database without users. The global teardown drops it. */
-export async function createTestDatabaseUrl(): Promise<string> {
+/** Returns the URL of a database that does not exist yet. The global teardown drops it. */
+export function generateDatabaseUrl(): string {
   const templateUrl = inject('templateDatabaseUrl');
-  const templateName = getDatabaseName(templateUrl);
-  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(templateUrl, databaseName);
-  await createDatabaseIfMissing(databaseUrl, templateName);
+  const databaseName = `${getDatabaseName(templateUrl)}_${randomBytes(4).toString('hex')}`;
+  return replaceDatabaseName(templateUrl, databaseName);
+}
+
+/** Creates a migrated database without users. */
+export async function createTestDatabaseUrl(): Promise<string> {
+  const databaseUrl = generateDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl, getDatabaseName(inject('templateDatabaseUrl')));
   return databaseUrl;
 }
 

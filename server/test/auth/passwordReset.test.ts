@@ -1,4 +1,4 @@
-import {afterAll, beforeEach, describe, expect, it} from 'vitest';
+import {afterAll, assert, beforeEach, describe, expect, it} from 'vitest';
 import {createEmail, getProfile, logIn, refreshSession, signUp} from '../support/accounts.js';
 import {createTestApi, TEST_START_TIME} from '../support/testApi.js';
 
@@ -25,7 +25,9 @@ function listMails(email: string) {
 async function receiveCode(email: string): Promise<string> {
   await requestReset(email).expect(202);
   await api.runJobs();
-  return /\d{8}/.exec(listMails(email).at(-1)!.text)![0];
+  const code = listMails(email).at(-1)?.text.match(/\d{8}/)?.[0];
+  assert(code, `No mail with a code was sent: email=${email}`);
+  return code;
 }
 
 describe('POST /auth/password-reset/request', () => {

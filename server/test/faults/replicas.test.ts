@@ -34,12 +34,12 @@ async function startCluster() {
 }
 
 /** Acts as the app does: retries a 503 or a lost response, here on alternating replicas. */
-function createClient(urls: string[], user: TestUser) {
+function createClient(urls: [string, string], user: TestUser) {
   let requestCount = 0;
   function send(createRequest: (agent: supertest.Agent) => supertest.Test) {
     return pRetry(
       () =>
-        createRequest(supertest(urls[requestCount++ % urls.length]!))
+        createRequest(supertest(requestCount++ % 2 === 0 ? urls[0] : urls[1]))
           .auth(user.accessToken, {type: 'bearer'})
           .timeout(10_000)
           .expect(({status}) => expect(status).not.toBe(503)),

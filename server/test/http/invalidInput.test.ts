@@ -76,7 +76,7 @@ describe.each(OPERATIONS.filter(({fields}) => fields))('$operationId', operation
     return createRequest(operation).send({...validBody, [field]: value});
   }
 
-  describe.each(Object.entries(operation.fields!))('%s', (field, schema) => {
+  describe.each(Object.entries(operation.fields ?? {}))('%s', (field, schema) => {
     it('is named in the 400 for a wrong type or size', async () => {
       for (const value of listInvalidValues(schema)) {
         const {body} = await sendField(field, value);

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, describe, expect, it} from 'vitest';
+import {afterAll, assert, describe, expect, it} from 'vitest';
 import {ALL_ENDPOINTS} from '../../src/endpoints.js';
 import {buildMortgageInput, buildPropertyInput} from '../support/builders.js';
 import {createMortgage, createProperty} from '../support/records.js';
@@ -64,10 +64,9 @@ const CASES: IsolationCase[] = [
 const AUTHENTICATED_ENDPOINTS = ALL_ENDPOINTS.filter(({access}) => access === 'authenticated');
 
 function send(request: TestUser['request'], {operationId, id = '', body}: IsolationCase) {
-  const {method, path} = AUTHENTICATED_ENDPOINTS.find(
-    endpoint => endpoint.operationId === operationId,
-  )!;
-  return request[method](path.replace(':id', id)).send(body);
+  const endpoint = ALL_ENDPOINTS.find(candidate => candidate.operationId === operationId);
+  assert(endpoint, `Endpoint not found: operationId=${operationId}`);
+  return request[endpoint.method](endpoint.path.replace(':id', id)).send(body);
 }
 
 function readOwnerData(): Promise<string[]> {

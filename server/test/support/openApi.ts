@@ -30,7 +30,8 @@ const document: {
 } = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
 function resolveSchema(schema: JsonSchema): JsonSchema {
-  return schema.$ref ? document.components.schemas[schema.$ref.split('/').at(-1)!]! : schema;
+  const name = schema.$ref?.replace('#/components/schemas/', '') ?? '';
+  return document.components.schemas[name] ?? schema;
 }
 
 function getFields({requestBody}: OperationObject): Operation['fields'] {

@@ -1,23 +1,17 @@
-import {act, fireEvent, render, screen, userEvent} from '@testing-library/react-native';
+import {act, render, screen, userEvent} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {App} from '../App';
 import {createFakeBilling} from '../dev/fakes/billing';
 import {createFakeNotificationScheduler} from '../dev/fakes/notificationScheduler';
 import {createFakePlatformSignIn} from '../dev/fakes/platformSignIn';
 import {FakePropertyMapView} from '../dev/fakes/PropertyMapView';
-import type {
-  IsoDate,
-  IsoTimestamp,
-  PriceIndexSeries,
-  RateTable,
-  StockSeries,
-} from '../src/domain/types';
+import type {IsoTimestamp, PriceIndexSeries, RateTable, StockSeries} from '../src/domain/types';
 import type {Preferences} from '../src/services/account/types';
 import {writeDisclaimerAccepted} from '../src/services/disclaimerStorage';
 import type {Services} from '../src/services/interfaces';
 import {TODAY} from './builders';
 import {createDeviceServices, Device, type DeviceServices} from './device';
-import {DATE_PICKER_LABEL, FakeDatePicker} from './fakes/DatePicker';
+import {FakeDatePicker} from './fakes/DatePicker';
 import {createFakeFileExporter, createFakeFilePicker} from './fakes/files';
 import {RATE_TABLES} from './rateTables';
 import type {ServerAccount} from './server/serverState';
@@ -74,12 +68,6 @@ function createFakes() {
 /** Runs due timers and all promise callbacks, and renders their results. */
 export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Picks `date` in the open date picker. */
-export async function pickDate(date: IsoDate): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText(DATE_PICKER_LABEL), date);
-  await advanceTime();
 }
 
 /** The preset's mock of AppState never emits, so this one keeps the listeners. */

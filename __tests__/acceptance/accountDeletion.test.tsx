@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildProperty} from '../../test/builders';
-import {openSettings} from '../../test/openSettings';
 import type {RenderAppOptions, TestApp} from '../../test/renderApp';
+import {openSettings} from '../../test/screenSetup';
 
 const DELETE_BUTTON = {name: 'Delete my account'};
 

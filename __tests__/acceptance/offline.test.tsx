@@ -2,9 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {buildId, buildProperty} from '../../test/builders';
 import {advanceTime, renderApp} from '../../test/renderApp';
+import {editRent} from '../../test/screenActions';
 import {deleteProperty} from '../../test/server/serverState';
 import {getRents} from '../../test/syncScenario';
-import {editRent} from '../../test/syncSteps';
 
 const properties = [buildProperty()];
 const otherDeviceProperty = buildProperty({id: buildId(2), addressLine: '3 Mill Lane'});
@@ -14,7 +14,7 @@ describe('working offline', () => {
     const app = await renderApp({properties});
     await app.setOnline(false);
 
-    await editRent(app, '1150');
+    await editRent('1150');
 
     expect(screen.getByText('£1,150')).toBeOnTheScreen();
     expect(screen.getByText("You're offline. 1 change will sync later.")).toBeOnTheScreen();
@@ -28,7 +28,7 @@ describe('working offline', () => {
 
   it('shows an unsent edit, marked as such, after a restart', async () => {
     const app = await renderApp({properties, isOnline: false});
-    await editRent(app, '1150');
+    await editRent('1150');
 
     await app.restart();
 
@@ -69,7 +69,7 @@ describe('working offline', () => {
 describe('a change made elsewhere', () => {
   it('that deletes an edited property is explained', async () => {
     const app = await renderApp({properties, isOnline: false});
-    await editRent(app, '1150');
+    await editRent('1150');
     deleteProperty(app.account, buildId(1));
 
     await app.setOnline(true);

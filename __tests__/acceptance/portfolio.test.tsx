@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeNotificationScheduler} from '../../dev/fakes/notificationScheduler';
 import {buildId, buildMarketValuation, buildMortgage, buildProperty} from '../../test/builders';
-import {openProperty, openTab, pressButton} from '../../test/navigation';
 import {renderApp} from '../../test/renderApp';
+import {openProperty, openTab, pressButton} from '../../test/screenActions';
 
 const property = buildProperty();
 
@@ -13,12 +13,12 @@ it('acceptance check 1: Empty dashboard', async () => {
 });
 
 it('acceptance check 2: Starter limit', async () => {
-  const app = await renderApp({
+  await renderApp({
     tier: 'starter',
     properties: [property, buildProperty({id: buildId(2)})],
   });
 
-  await pressButton(app, 'Add property');
+  await pressButton('Add property');
 
   expect(screen.getByText('Upgrade to add another property')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Postcode')).not.toBeOnTheScreen();
@@ -36,12 +36,12 @@ it('acceptance check 3: Equity and LTV', async () => {
 });
 
 it('acceptance check 4: Valuation', async () => {
-  const app = await renderApp({
+  await renderApp({
     properties: [property],
     marketValuations: [buildMarketValuation(property, {registryValue: 240_000, epcValue: 260_000})],
   });
 
-  await openProperty(app);
+  await openProperty();
 
   expect(screen.getByLabelText('Estimated value: £248,750')).toBeOnTheScreen();
   expect(screen.getByText('Medium confidence')).toBeOnTheScreen();
@@ -49,13 +49,13 @@ it('acceptance check 4: Valuation', async () => {
 
 it('acceptance check 5: Fix-end window', async () => {
   const notificationScheduler = createFakeNotificationScheduler({permission: 'granted'});
-  const app = await renderApp({
+  await renderApp({
     properties: [property],
     mortgages: [buildMortgage({fixEnd: '2027-04-20'})],
     services: {notificationScheduler},
   });
 
-  await openTab(app, 'Refinance');
+  await openTab('Refinance');
 
   expect(screen.getByText('Window open')).toBeOnTheScreen();
   expect(notificationScheduler.scheduledNotifications[0]).toMatchObject({
@@ -65,11 +65,11 @@ it('acceptance check 5: Fix-end window', async () => {
 });
 
 it('acceptance check 6: Stress test', async () => {
-  const app = await renderApp({
+  await renderApp({
     properties: [buildProperty({monthlyRent: 1_000})],
     mortgages: [buildMortgage({balance: 150_000, ratePct: 4})],
   });
-  await pressButton(app, 'Stress test');
+  await pressButton('Stress test');
 
   fireEvent(screen.getByLabelText('Rates rise by'), 'valueChange', 0);
   expect(screen.getByLabelText(/^Interest cover: 2\.00×, from/)).toBeOnTheScreen();

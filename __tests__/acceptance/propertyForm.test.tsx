@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {openNewPropertyForm} from '../../test/formScreens';
+import {openNewPropertyForm} from '../../test/screenSetup';
 
 it('acceptance check 10: Invalid postcode', async () => {
   const {user} = await openNewPropertyForm();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildMortgage} from '../../test/builders';
-import {LET_PROPERTY, openCalculator} from '../../test/calculatorScreens';
+import {LET_PROPERTY, openCalculator} from '../../test/screenSetup';
 
 describe('acceptance check 7: Tax gating', () => {
   it('shows the comparison to a Standard user', async () => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildMortgage, buildProperty} from '../../../test/builders';
-import {pressButton} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/screenActions';
 
 const RECORDS = {properties: [buildProperty({ownValue: 250_000})], mortgages: [buildMortgage()]};
 
@@ -46,9 +46,9 @@ describe('DashboardScreen', () => {
   });
 
   it('opens the Paywall from the locked risk card on Starter', async () => {
-    const app = await renderApp({...RECORDS, tier: 'starter'});
+    await renderApp({...RECORDS, tier: 'starter'});
 
-    await pressButton(app, /Rate rises and empty months/);
+    await pressButton(/Rate rises and empty months/);
 
     expect(screen.getByRole('button', {name: 'Switch for £9.99 a month'})).toBeOnTheScreen();
   });

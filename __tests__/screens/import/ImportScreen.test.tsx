@@ -1,16 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {buildProperty} from '../../../test/builders';
 import {createFakeFilePicker} from '../../../test/fakes/files';
-import {chooseDate, fillFields, importFile, pressControl} from '../../../test/formScreens';
 import {buildCsv, buildNumberedRows} from '../../../test/importFixtures';
 import {advanceTime, renderApp} from '../../../test/renderApp';
+import {chooseDate, fillFields, pressButton, pressControl} from '../../../test/screenActions';
+import {importFile} from '../../../test/screenSetup';
 
 describe('choosing a file', () => {
   it('shares a template', async () => {
     const {fakes} = await renderApp();
-    await pressControl('Import a spreadsheet');
+    await pressButton('Import a spreadsheet');
 
-    await pressControl('Get a blank template');
+    await pressButton('Get a blank template');
 
     expect(fakes.fileExporter.sharedFiles[0]?.content).toMatch(/^\uFEFFAddress,Postcode,/);
   });
@@ -87,7 +88,7 @@ describe('the preview', () => {
   it('asks before leaving incomplete rows out', async () => {
     await importFile(buildCsv([{}, {Address: '2 Mill Lane', Type: 'HMO'}]));
 
-    await pressControl('Import 1 property');
+    await pressButton('Import 1 property');
 
     expect(screen.getByText('Leave out 1 incomplete property?')).toBeOnTheScreen();
   });
@@ -95,8 +96,8 @@ describe('the preview', () => {
   it('imports the properties that the user picks within the plan limit', async () => {
     const {account} = await importFile(buildCsv(buildNumberedRows(4)), {tier: 'starter'});
 
-    await pressControl('Leave out 1 Albion Street');
-    await pressControl('Import 2 properties');
+    await pressButton('Leave out 1 Albion Street');
+    await pressButton('Import 2 properties');
 
     expect([...account.properties.values()].map(({addressLine}) => addressLine).sort()).toEqual([
       '2 Albion Street',
@@ -109,11 +110,11 @@ describe('completing a row', () => {
   it('imports a property with the values that the user adds', async () => {
     const {account} = await importFile(buildCsv([{'Purchase Date': undefined, Type: 'HMO'}]));
 
-    await pressControl('Fill in Property details, row 2');
+    await pressButton('Fill in Property details, row 2');
     await pressControl('Semi', 'radio');
     await chooseDate('Purchase date', '2004-09-01');
-    await pressControl('Done');
-    await pressControl('Import 1 property');
+    await pressButton('Done');
+    await pressButton('Import 1 property');
 
     expect([...account.properties.values()]).toMatchObject([
       {type: 'semi', purchaseDate: '2004-09-01', monthlyRent: 1055},
@@ -123,10 +124,10 @@ describe('completing a row', () => {
   it('imports an expired fix once it has a follow-on rate', async () => {
     const {account} = await importFile(buildCsv([{'Product End': '31/01/2025', SVR: ''}]));
 
-    await pressControl('Fill in Example Bank, row 2');
+    await pressButton('Fill in Example Bank, row 2');
     await fillFields({'Follow-on rate': '8.24'});
-    await pressControl('Done');
-    await pressControl('Import 1 property');
+    await pressButton('Done');
+    await pressButton('Import 1 property');
 
     expect([...account.mortgages.values()]).toMatchObject([
       {fixEnd: '2025-01-31', followOnRatePct: 8.24},
@@ -136,29 +137,29 @@ describe('completing a row', () => {
   it('imports a property without a mortgage that the user removes', async () => {
     const {account} = await importFile(buildCsv([{Lender: 'Paid off', Balance: ''}]));
 
-    await pressControl('Fill in Paid off, row 2');
-    await pressControl('Import without this mortgage');
-    await pressControl('Import 1 property');
+    await pressButton('Fill in Paid off, row 2');
+    await pressButton('Import without this mortgage');
+    await pressButton('Import 1 property');
 
     expect([account.properties.size, account.mortgages.size]).toEqual([1, 0]);
   });
 
   it('returns to the preview when the editor is closed', async () => {
     await importFile(buildCsv([{Type: 'HMO'}]));
-    await pressControl('Fill in Property details, row 2');
+    await pressButton('Fill in Property details, row 2');
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(screen.getByText('Incomplete')).toBeOnTheScreen();
   });
 
   it('asks before completed rows are abandoned', async () => {
     await importFile(buildCsv([{Type: 'HMO'}]));
-    await pressControl('Fill in Property details, row 2');
+    await pressButton('Fill in Property details, row 2');
     await pressControl('Semi', 'radio');
-    await pressControl('Done');
+    await pressButton('Done');
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -168,11 +169,11 @@ describe('matching columns', () => {
   it('imports a column that the user matches', async () => {
     const {account} = await importFile(buildCsv([{Rent: undefined, Income: '12000'}]));
 
-    await pressControl(/19 columns matched/);
-    await pressControl('Income: Not imported');
+    await pressButton(/19 columns matched/);
+    await pressButton('Income: Not imported');
     await pressControl('Annual rent', 'radio');
-    await pressControl('Use these columns');
-    await pressControl('Import 1 property');
+    await pressButton('Use these columns');
+    await pressButton('Import 1 property');
 
     expect([...account.properties.values()]).toMatchObject([{monthlyRent: 1000}]);
   });
@@ -194,7 +195,7 @@ describe('importing', () => {
   it('syncs a 200-row file', async () => {
     const {account} = await importFile(buildCsv(buildNumberedRows(200)));
 
-    await pressControl('Import 200 properties');
+    await pressButton('Import 200 properties');
     await advanceTime(5000);
 
     expect(screen.getByLabelText('Properties and mortgages sent: 400 of 400')).toBeOnTheScreen();
@@ -205,7 +206,7 @@ describe('importing', () => {
     const {server} = await importFile(buildCsv(buildNumberedRows(3)));
     server.injectFault({request: 'PUT /mortgages', status: 409});
 
-    await pressControl('Import 3 properties');
+    await pressButton('Import 3 properties');
 
     expect(screen.getByLabelText('Properties and mortgages sent: 5 of 6')).toBeOnTheScreen();
   });
@@ -213,7 +214,7 @@ describe('importing', () => {
   it('says that an offline import is saved on the phone', async () => {
     await importFile(buildCsv(), {isOnline: false});
 
-    await pressControl('Import 1 property');
+    await pressButton('Import 1 property');
 
     expect(screen.getByText(/We'll send it to your account as soon as we can/)).toBeOnTheScreen();
   });
@@ -222,7 +223,7 @@ describe('importing', () => {
     const {device} = await importFile(buildCsv());
     device.keyValueStorage.remainingWriteCount = 0;
 
-    await pressControl('Import 1 property');
+    await pressButton('Import 1 property');
 
     expect(screen.getByText(/^We couldn't save that/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Import 1 property'})).toBeEnabled();
@@ -230,9 +231,9 @@ describe('importing', () => {
 
   it('ends on the Dashboard', async () => {
     await importFile(buildCsv());
-    await pressControl('Import 1 property');
+    await pressButton('Import 1 property');
 
-    await pressControl('See your portfolio');
+    await pressButton('See your portfolio');
 
     expect(screen.getByText('14 Albion Street')).toBeOnTheScreen();
   });

@@ -1,14 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import type {Mortgage} from '../../../src/domain/types';
 import {buildId, buildMortgage, TODAY} from '../../../test/builders';
-import {chooseDate, fillFields, openPropertyDetail, pressControl} from '../../../test/formScreens';
 import type {TestApp} from '../../../test/renderApp';
+import {chooseDate, fillFields, pressButton, pressControl} from '../../../test/screenActions';
+import {openPropertyDetail} from '../../../test/screenSetup';
 
 const MORTGAGE_ID = buildMortgage().id;
 
 async function openFilledNewForm(): Promise<TestApp> {
   const app = await openPropertyDetail();
-  await pressControl('Add mortgage');
+  await pressButton('Add mortgage');
   await fillFields({Lender: 'Other Bank', 'Balance today': '120000', 'Interest rate': '4,5'});
   await chooseDate('Term end', '2045-06-30');
   return app;
@@ -16,12 +17,12 @@ async function openFilledNewForm(): Promise<TestApp> {
 
 async function openEditForm(overrides: Partial<Mortgage> = {}): Promise<TestApp> {
   const app = await openPropertyDetail({mortgages: [buildMortgage(overrides)]});
-  await pressControl(/· Example Bank/);
+  await pressButton(/· Example Bank/);
   return app;
 }
 
 async function saveForm({account}: TestApp, buttonName = 'Save mortgage'): Promise<Mortgage[]> {
-  await pressControl(buttonName);
+  await pressButton(buttonName);
   return [...account.mortgages.values()];
 }
 
@@ -30,8 +31,8 @@ describe('adding a mortgage', () => {
     const app = await openFilledNewForm();
     await pressControl('Repayment', 'radio');
     await chooseDate('Fix end', '2028-06-30');
-    await pressControl('Years with a charge: one more');
-    await pressControl('Years with a charge: one more');
+    await pressButton('Years with a charge: one more');
+    await pressButton('Years with a charge: one more');
     await fillFields({'Follow-on rate': '7.99', 'Year 1 charge': '2', 'Year 2 charge': '1'});
 
     expect(await saveForm(app)).toMatchObject([
@@ -55,7 +56,7 @@ describe('adding a mortgage', () => {
     await openFilledNewForm();
     await chooseDate('Fix end', '2028-06-30');
 
-    await pressControl('Save mortgage');
+    await pressButton('Save mortgage');
 
     expect(screen.getByText('Enter the rate you pay once the deal ends')).toBeOnTheScreen();
   });
@@ -71,8 +72,8 @@ describe('adding a mortgage', () => {
   it('can be saved as Variable after that suggestion', async () => {
     const app = await openFilledNewForm();
     await chooseDate('Fix end', TODAY);
-    await pressControl('Years with a charge: one more');
-    await pressControl('Save mortgage');
+    await pressButton('Years with a charge: one more');
+    await pressButton('Save mortgage');
 
     await pressControl('Variable', 'radio');
 
@@ -129,7 +130,7 @@ describe('the early repayment charge editor', () => {
   it('needs a fix end', async () => {
     await openEditForm();
 
-    await pressControl('Years with a charge: one more');
+    await pressButton('Years with a charge: one more');
 
     expect(screen.getByText(/^Choose this date, or remove the early/)).toBeOnTheScreen();
   });
@@ -138,7 +139,7 @@ describe('the early repayment charge editor', () => {
     const app = await openEditForm({fixEnd: '2028-06-30', ercPctByYear: [2, 1]});
     await fillFields({'Year 2 charge': '50'});
 
-    await pressControl('Years with a charge: one fewer');
+    await pressButton('Years with a charge: one fewer');
 
     expect(await saveForm(app)).toMatchObject([{ercPctByYear: [2]}]);
     expect(screen.queryByLabelText('Lender')).toBeNull();
@@ -185,7 +186,7 @@ describe('editing a mortgage', () => {
   it('removes a fix end', async () => {
     const app = await openEditForm({fixEnd: '2028-06-30'});
 
-    await pressControl('Remove date');
+    await pressButton('Remove date');
 
     expect(await saveForm(app)).toMatchObject([{fixEnd: null}]);
   });
@@ -208,8 +209,8 @@ describe('editing a mortgage', () => {
     const {account} = await openEditForm();
     await fillFields({Lender: 'Other Bank'});
 
-    await pressControl('Delete mortgage');
-    await pressControl('Delete');
+    await pressButton('Delete mortgage');
+    await pressButton('Delete');
 
     expect(account.mortgages.size).toBe(0);
     expect(screen.queryByLabelText('Lender')).toBeNull();
@@ -218,8 +219,8 @@ describe('editing a mortgage', () => {
   it('keeps the mortgage when the deletion is cancelled', async () => {
     const {account} = await openEditForm();
 
-    await pressControl('Delete mortgage');
-    await pressControl('Cancel');
+    await pressButton('Delete mortgage');
+    await pressButton('Cancel');
 
     expect(account.mortgages.size).toBe(1);
   });

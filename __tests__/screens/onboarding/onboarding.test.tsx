@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/screenActions';
 
 describe('the first run', () => {
   it('shows the disclaimer before Sign in', async () => {
@@ -11,7 +11,7 @@ describe('the first run', () => {
 
   it('does not show an accepted disclaimer after a restart', async () => {
     const app = await renderApp({isSignedIn: false, isDisclaimerAccepted: false});
-    await pressButton(app, 'I understand');
+    await pressButton('I understand');
 
     await app.restart();
 
@@ -36,7 +36,7 @@ describe('the first load', () => {
     });
     app.server.clearFaults();
 
-    await pressButton(app, 'Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText('See it all in one place')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeBilling, createFakeReceipt} from '../../../dev/fakes/billing';
 import {buildId, buildProperty} from '../../../test/builders';
-import {openSettings} from '../../../test/openSettings';
 import {renderApp, type RenderAppOptions, type TestApp} from '../../../test/renderApp';
+import {openSettings} from '../../../test/screenSetup';
 
 function buildProperties(propertyCount: number) {
   return Array.from({length: propertyCount}, (_, index) =>

@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {buildId, buildMortgage, buildProperty} from '../../../test/builders';
-import {openProperty, pressButton} from '../../../test/navigation';
 import {renderApp, type RenderAppOptions} from '../../../test/renderApp';
+import {openProperty, pressButton} from '../../../test/screenActions';
 
 const property = buildProperty({ownValue: 250_000});
 
 async function renderDetail(options: RenderAppOptions = {}) {
   const app = await renderApp({properties: [property], mortgages: [buildMortgage()], ...options});
-  await openProperty(app);
+  await openProperty();
   return app;
 }
 
@@ -29,8 +29,8 @@ describe('PropertyDetailScreen', () => {
   it('deletes the property after confirmation', async () => {
     const app = await renderDetail();
 
-    await pressButton(app, 'Delete property');
-    await pressButton(app, 'Delete');
+    await pressButton('Delete property');
+    await pressButton('Delete');
 
     expect(app.account.properties.size).toBe(0);
   });
@@ -38,8 +38,8 @@ describe('PropertyDetailScreen', () => {
   it('keeps the property when the deletion is cancelled', async () => {
     const app = await renderDetail();
 
-    await pressButton(app, 'Delete property');
-    await pressButton(app, 'Cancel');
+    await pressButton('Delete property');
+    await pressButton('Cancel');
 
     expect(app.account.properties.size).toBe(1);
   });
@@ -68,9 +68,9 @@ describe('PropertyDetailScreen', () => {
   });
 
   it('opens Refinance from a fix-end insight', async () => {
-    const app = await renderDetail({mortgages: [buildMortgage({fixEnd: '2027-04-20'})]});
+    await renderDetail({mortgages: [buildMortgage({fixEnd: '2027-04-20'})]});
 
-    await pressButton(app, /Your deal ends on 20 Apr 2027/);
+    await pressButton(/Your deal ends on 20 Apr 2027/);
 
     expect(screen.getByLabelText('Market rate')).toBeOnTheScreen();
   });

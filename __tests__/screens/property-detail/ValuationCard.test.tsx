@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import type {ComparableSale, MarketValuation, SourceStatus} from '../../../src/domain/types';
 import {buildMarketValuation, buildPriceIndexSeries, buildProperty} from '../../../test/builders';
-import {openProperty, pressButton} from '../../../test/navigation';
 import {renderApp, type RenderAppOptions} from '../../../test/renderApp';
+import {openProperty, pressButton} from '../../../test/screenActions';
 
 const property = buildProperty({purchasePrice: 200_000});
 const series = buildPriceIndexSeries({values: [100, 125]});
@@ -36,7 +36,7 @@ async function renderCard(
     comparables: [sale],
     ...options,
   });
-  await openProperty(app);
+  await openProperty();
   return app;
 }
 
@@ -87,9 +87,9 @@ describe('ValuationCard', () => {
   });
 
   it('offers the indexed purchase price as the own figure', async () => {
-    const app = await renderCard();
+    await renderCard();
 
-    await pressButton(app, 'Add your figure');
+    await pressButton('Add your figure');
 
     expect(screen.getByLabelText('Your own valuation')).toHaveDisplayValue('£250,000');
   });
@@ -97,17 +97,17 @@ describe('ValuationCard', () => {
 
 describe('ComparablesScreen', () => {
   it("lists each sale with today's price", async () => {
-    const app = await renderCard();
+    await renderCard();
 
-    await pressButton(app, 'See the sales');
+    await pressButton('See the sales');
 
     expect(await screen.findByText('£236,500')).toBeOnTheScreen();
   });
 
   it('offers a retry when the device is offline', async () => {
-    const app = await renderCard({}, {isOnline: false});
+    await renderCard({}, {isOnline: false});
 
-    await pressButton(app, 'See the sales');
+    await pressButton('See the sales');
 
     expect(await screen.findByText("We couldn't load the sales")).toBeOnTheScreen();
   });

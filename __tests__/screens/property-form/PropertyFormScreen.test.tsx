@@ -5,14 +5,9 @@ import {
   buildPriceIndexSeries,
   buildProperty,
 } from '../../../test/builders';
-import {
-  chooseDate,
-  fillFields,
-  openNewPropertyForm,
-  openPropertyDetail,
-  pressControl,
-} from '../../../test/formScreens';
 import type {RenderAppOptions, TestApp} from '../../../test/renderApp';
+import {chooseDate, fillFields, pressButton, pressControl} from '../../../test/screenActions';
+import {openNewPropertyForm, openPropertyDetail} from '../../../test/screenSetup';
 
 async function fillRequiredFields(): Promise<void> {
   await fillFields({
@@ -28,7 +23,7 @@ async function fillRequiredFields(): Promise<void> {
 
 async function openEditForm(options?: RenderAppOptions): Promise<TestApp> {
   const app = await openPropertyDetail(options);
-  await pressControl('Edit property');
+  await pressButton('Edit property');
   return app;
 }
 
@@ -54,10 +49,10 @@ describe('adding a property', () => {
       'Floor area (m²)': '82,5',
       'Improvement costs': '12000',
     });
-    await pressControl('Bedrooms: one more');
+    await pressButton('Bedrooms: one more');
     await pressControl('Company', 'radio');
 
-    await pressControl('Save property');
+    await pressButton('Save property');
 
     expect([...account.properties.values()]).toMatchObject([
       {
@@ -84,7 +79,7 @@ describe('adding a property', () => {
     await openNewPropertyForm();
     await fillRequiredFields();
 
-    await pressControl('Save property');
+    await pressButton('Save property');
 
     expect(screen.getByRole('button', {name: 'Edit property'})).toBeOnTheScreen();
     expect(screen.queryByLabelText('Postcode', {includeHiddenElements: true})).toBeNull();
@@ -93,7 +88,7 @@ describe('adding a property', () => {
   it('names what is missing when an empty form is saved', async () => {
     await openNewPropertyForm();
 
-    await pressControl('Save property');
+    await pressButton('Save property');
 
     expect(screen.getByText('Choose the type of property')).toBeOnTheScreen();
     expect(screen.getByText('Check: Postcode, Address line and 5 more')).toBeOnTheScreen();
@@ -101,7 +96,7 @@ describe('adding a property', () => {
 
   it('enables Save again once every error is corrected', async () => {
     await openNewPropertyForm();
-    await pressControl('Save property');
+    await pressButton('Save property');
 
     await fillRequiredFields();
 
@@ -130,11 +125,11 @@ describe('adding a property', () => {
     const {account, device} = await openNewPropertyForm();
     await fillRequiredFields();
     device.keyValueStorage.remainingWriteCount = 0;
-    await pressControl('Save property');
+    await pressButton('Save property');
     expect(screen.getByText(/^We couldn't save that/)).toBeOnTheScreen();
 
     device.keyValueStorage.remainingWriteCount = Infinity;
-    await pressControl('Save property');
+    await pressButton('Save property');
 
     expect([...account.properties.values()]).toMatchObject([{addressLine: '2 Mill Lane'}]);
   });
@@ -157,7 +152,7 @@ describe('leaving the form', () => {
     await openEditForm();
     await fillFields({'Monthly rent': '£1,000'});
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(screen.queryByLabelText('Postcode')).toBeNull();
   });
@@ -166,8 +161,8 @@ describe('leaving the form', () => {
     await openEditForm();
     await fillFields({'Monthly rent': '1100'});
 
-    await pressControl('Close');
-    await pressControl('Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('£1,100');
   });
@@ -176,8 +171,8 @@ describe('leaving the form', () => {
     const {account} = await openEditForm();
     await fillFields({'Monthly rent': '1100'});
 
-    await pressControl('Close');
-    await pressControl('Discard changes');
+    await pressButton('Close');
+    await pressButton('Discard changes');
 
     expect(screen.queryByLabelText('Postcode')).toBeNull();
     expect(account.properties.get(buildId(1))?.monthlyRent).toBe(1000);
@@ -192,8 +187,8 @@ describe('editing a property', () => {
       marketValuations: [buildMarketValuation(buildProperty(), {priceIndexSeriesId: series.id})],
     });
 
-    await pressControl(/Add your figure/);
-    await pressControl('Save property');
+    await pressButton(/Add your figure/);
+    await pressButton('Save property');
 
     expect(account.properties.get(buildId(1))?.ownValue).toBe(215_000);
   });
@@ -211,7 +206,7 @@ describe('editing a property', () => {
     it('saves both changes', async () => {
       const {account} = await editOnBothDevices();
 
-      await pressControl('Save property');
+      await pressButton('Save property');
 
       expect(account.properties.get(buildId(1))).toMatchObject({
         monthlyRent: 1100,
@@ -222,7 +217,7 @@ describe('editing a property', () => {
     it('still asks before leaving', async () => {
       await editOnBothDevices();
 
-      await pressControl('Close');
+      await pressButton('Close');
 
       expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
     });
@@ -233,7 +228,7 @@ describe('editing a property', () => {
     await fillFields({'Monthly rent': '1100'});
     await deletePropertyElsewhere(app);
 
-    await pressControl('Save as a new property');
+    await pressButton('Save as a new property');
 
     expect([...app.account.properties.values()]).toMatchObject([
       {addressLine: '14 Albion Street', monthlyRent: 1100},

@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildId, buildProperty} from '../../../test/builders';
-import {changeField} from '../../../test/calculatorScreens';
-import {pressButton} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
+import {changeField, pressButton} from '../../../test/screenActions';
 
 const PROPERTIES = [
   buildProperty(),
@@ -11,7 +10,7 @@ const PROPERTIES = [
 
 async function renderList(properties = PROPERTIES) {
   const app = await renderApp({properties});
-  await pressButton(app, 'See all');
+  await pressButton('See all');
   return app;
 }
 
@@ -35,7 +34,7 @@ describe('PropertyListScreen', () => {
   it('shows the yield of each row when sorted by yield', async () => {
     const app = await renderList([buildProperty({ownValue: 200_000})]);
 
-    await pressButton(app, 'Sort by: Most equity');
+    await pressButton('Sort by: Most equity');
     await app.user.press(screen.getByRole('radio', {name: 'Highest yield'}));
 
     expect(screen.getByText('LS6 1AB · 6.0% yield')).toBeOnTheScreen();

@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildMortgage, buildProperty} from '../../../test/builders';
-import {changeField} from '../../../test/calculatorScreens';
-import {openTab} from '../../../test/navigation';
 import {advanceTime, renderApp, type RenderAppOptions} from '../../../test/renderApp';
+import {changeField, openTab} from '../../../test/screenActions';
 
 async function renderRefinance(options: RenderAppOptions = {}) {
   const app = await renderApp({
@@ -11,7 +10,7 @@ async function renderRefinance(options: RenderAppOptions = {}) {
     preferences: {marketRatePct: 4.5},
     ...options,
   });
-  await openTab(app, 'Refinance');
+  await openTab('Refinance');
   return app;
 }
 
@@ -43,7 +42,7 @@ describe('RefinanceScreen', () => {
     await advanceTime();
 
     await app.restart();
-    await openTab(app, 'Refinance');
+    await openTab('Refinance');
 
     expect(screen.getByLabelText('Equity you could release: £25,000')).toBeOnTheScreen();
   });

@@ -2,8 +2,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFakeNotificationScheduler} from '../../../dev/fakes/notificationScheduler';
 import type {NotificationPermission} from '../../../src/services/interfaces';
 import {buildMortgage, buildProperty} from '../../../test/builders';
-import {openTab, pressButton} from '../../../test/navigation';
 import {advanceTime, renderApp, type TestApp} from '../../../test/renderApp';
+import {openTab, pressButton} from '../../../test/screenActions';
 
 async function renderWithPermission(permission: NotificationPermission) {
   const scheduler = createFakeNotificationScheduler({permission});
@@ -15,13 +15,13 @@ async function renderWithPermission(permission: NotificationPermission) {
   return {app, scheduler};
 }
 
-async function openReminders(app: TestApp) {
-  await openTab(app, 'Refinance');
-  await pressButton(app, 'Fix-end reminders');
+async function openReminders() {
+  await openTab('Refinance');
+  await pressButton('Fix-end reminders');
 }
 
 async function setRemindersEnabled(app: TestApp, isEnabled: boolean) {
-  await openReminders(app);
+  await openReminders();
   fireEvent(screen.getByRole('switch'), 'valueChange', isEnabled);
   await advanceTime();
   await advanceTime();
@@ -54,10 +54,10 @@ describe('reminders', () => {
   });
 
   it('are cancelled on sign-out', async () => {
-    const {app, scheduler} = await renderWithPermission('granted');
+    const {scheduler} = await renderWithPermission('granted');
 
-    await openTab(app, 'Settings');
-    await pressButton(app, 'Sign out');
+    await openTab('Settings');
+    await pressButton('Sign out');
 
     expect(scheduler.scheduledNotifications).toEqual([]);
   });
@@ -73,18 +73,18 @@ describe('reminders', () => {
 
 describe('a refused permission', () => {
   it('leaves the windows on Refinance', async () => {
-    const {app} = await renderWithPermission('denied');
+    await renderWithPermission('denied');
 
-    await openTab(app, 'Refinance');
+    await openTab('Refinance');
 
     expect(screen.getByText('Window open')).toBeOnTheScreen();
   });
 
   it("links to the system's settings", async () => {
-    const {app, scheduler} = await renderWithPermission('denied');
-    await openReminders(app);
+    const {scheduler} = await renderWithPermission('denied');
+    await openReminders();
 
-    await pressButton(app, 'Open phone settings');
+    await pressButton('Open phone settings');
 
     expect(scheduler.hasOpenedSystemSettings).toBe(true);
   });

@@ -1,17 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {buildId, buildMortgage} from '../../../test/builders';
-import {changeField, LET_PROPERTY, openCalculator} from '../../../test/calculatorScreens';
-import {pickDate, type RenderAppOptions, type TestApp} from '../../../test/renderApp';
+import type {RenderAppOptions, TestApp} from '../../../test/renderApp';
+import {changeField, chooseDate} from '../../../test/screenActions';
+import {LET_PROPERTY, openCalculator} from '../../../test/screenSetup';
 
 const CHARGED_MORTGAGE = buildMortgage({fixEnd: '2028-03-01', ercPctByYear: [2, 1]});
 
 function openSale(options?: RenderAppOptions): Promise<TestApp> {
   return openCalculator('Sale calculator', options);
-}
-
-async function chooseSaleDate({user}: TestApp, date: string): Promise<void> {
-  await user.press(screen.getByRole('button', {name: /^Sale date/}));
-  await pickDate(date);
 }
 
 describe('a personal sale', () => {
@@ -95,24 +91,24 @@ describe('the sale date', () => {
   });
 
   it('sets the early repayment charge', async () => {
-    const app = await openSale({mortgages: [CHARGED_MORTGAGE]});
+    await openSale({mortgages: [CHARGED_MORTGAGE]});
 
-    await chooseSaleDate(app, '2027-03-02');
+    await chooseDate('Sale date', '2027-03-02');
 
     expect(screen.getByLabelText('Early repayment charge, 1%: −£1,500')).toBeOnTheScreen();
   });
 
   it('selects the tax year', async () => {
-    const app = await openSale();
+    await openSale();
 
-    await chooseSaleDate(app, '2027-04-06');
+    await chooseDate('Sale date', '2027-04-06');
 
     expect(screen.getByText(/^The 2027\/28 figures use announced rates/)).toBeOnTheScreen();
   });
 
   it('shows a field message once the chosen date has passed', async () => {
     const app = await openSale();
-    await chooseSaleDate(app, '2027-01-11');
+    await chooseDate('Sale date', '2027-01-11');
 
     app.setCurrentTime('2027-01-12T12:00:00');
     await app.returnToForeground();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {LET_PROPERTY, openCalculator} from '../../../test/calculatorScreens';
-import {pressControl} from '../../../test/formScreens';
+import {pressButton} from '../../../test/screenActions';
+import {LET_PROPERTY, openCalculator} from '../../../test/screenSetup';
 
 describe('ScheduleScreen', () => {
   it('shows whole-property amounts and names the share', async () => {
@@ -15,7 +15,7 @@ describe('ScheduleScreen', () => {
   it('shares the schedule as a dated CSV file', async () => {
     const {fakes} = await openCalculator('Portfolio schedule');
 
-    await pressControl('Share as CSV');
+    await pressButton('Share as CSV');
 
     expect(fakes.fileExporter.sharedFiles).toEqual([
       {
@@ -30,7 +30,7 @@ describe('ScheduleScreen', () => {
     const fileExporter = {shareFile: () => Promise.reject(new Error('ENOSPC'))};
     await openCalculator('Portfolio schedule', {services: {fileExporter}});
 
-    await pressControl('Share as CSV');
+    await pressButton('Share as CSV');
 
     expect(screen.getByText(/^We couldn't share the file/)).toBeOnTheScreen();
   });

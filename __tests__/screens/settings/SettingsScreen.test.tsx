@@ -4,8 +4,8 @@ import {createFakeReceipt} from '../../../dev/fakes/billing';
 import type {Subscription} from '../../../src/domain/types';
 import {buildId, buildMortgage, buildProperty} from '../../../test/builders';
 import {Device} from '../../../test/device';
-import {openSettings} from '../../../test/openSettings';
 import type {TestApp} from '../../../test/renderApp';
+import {openSettings} from '../../../test/screenSetup';
 
 const THREE_PROPERTIES = [1, 2, 3].map(number => buildProperty({id: buildId(number)}));
 

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildProperty} from '../../../test/builders';
-import {openCalculator} from '../../../test/calculatorScreens';
+import {openCalculator} from '../../../test/screenSetup';
 
 function renderStressTest() {
   return openCalculator('Stress test', {properties: [buildProperty()]});

@@ -2,10 +2,9 @@ import {screen} from '@testing-library/react-native';
 import type {AccountActions} from '../../../src/services/account/types';
 import {buildId, buildMortgage, buildProperty} from '../../../test/builders';
 import {Device} from '../../../test/device';
-import {openTab, pressButton} from '../../../test/navigation';
 import {renderApp, type RenderAppOptions, type TestApp} from '../../../test/renderApp';
+import {editRent, openTab, pressButton} from '../../../test/screenActions';
 import {getRents} from '../../../test/syncScenario';
-import {editRent} from '../../../test/syncSteps';
 
 const TWO_PROPERTIES = [
   buildProperty(),
@@ -38,39 +37,36 @@ async function openWithPlanRefusal(): Promise<TestApp> {
       mortgages: [buildMortgage({propertyId: thirdProperty.id})],
     }),
   );
-  await pressButton(app, 'Review');
+  await pressButton('Review');
   return app;
 }
 
 async function openWithInvalidEdit(): Promise<TestApp> {
   const app = await renderApp({properties: [buildProperty()]});
   app.server.injectFault({request: 'PUT', status: 400});
-  await editRent(app, '1150');
-  await pressButton(app, 'Review');
+  await editRent('1150');
+  await pressButton('Review');
   return app;
 }
 
 describe('SyncStatusScreen', () => {
   it('says when everything is saved', async () => {
-    const app = await renderApp();
+    await renderApp();
 
-    await openTab(app, 'Settings');
-    await pressButton(app, /^Sync status/);
+    await openTab('Settings');
+    await pressButton(/^Sync status/);
 
     expect(screen.getByText('Everything is saved to your account')).toBeOnTheScreen();
   });
 
   it('lists pending changes of each type', async () => {
-    const app = await renderWithQueue(
-      {properties: TWO_PROPERTIES, isOnline: false},
-      async actions => {
-        await actions.updateProfile({otherIncome: 48_000});
-        await actions.deleteProperty(buildId(2));
-        await actions.saveMortgage(buildId(9), buildMortgage());
-      },
-    );
+    await renderWithQueue({properties: TWO_PROPERTIES, isOnline: false}, async actions => {
+      await actions.updateProfile({otherIncome: 48_000});
+      await actions.deleteProperty(buildId(2));
+      await actions.saveMortgage(buildId(9), buildMortgage());
+    });
 
-    await pressButton(app, 'See changes');
+    await pressButton('See changes');
 
     expect(screen.getByText('3 changes are waiting to sync')).toBeOnTheScreen();
     expect(screen.getByText('Tax details')).toBeOnTheScreen();
@@ -86,10 +82,10 @@ describe('SyncStatusScreen', () => {
         server.injectFault({status: 503, count: Infinity});
       },
     );
-    await pressButton(app, 'See changes');
+    await pressButton('See changes');
     app.server.clearFaults();
 
-    await pressButton(app, 'Sync now');
+    await pressButton('Sync now');
 
     expect(screen.getByText('Everything is saved to your account')).toBeOnTheScreen();
   });
@@ -103,26 +99,26 @@ describe('SyncStatusScreen', () => {
   });
 
   it('opens the Paywall on the plan that has room', async () => {
-    const app = await openWithPlanRefusal();
+    await openWithPlanRefusal();
 
-    await pressButton(app, 'Upgrade');
+    await pressButton('Upgrade');
 
     expect(screen.getByRole('radio', {name: /^Standard/})).toBeChecked();
   });
 
   it('discards a refused property, with its mortgage, after confirmation', async () => {
-    const app = await openWithPlanRefusal();
+    await openWithPlanRefusal();
 
-    await pressButton(app, 'Discard change to 3 Mill Lane');
-    await pressButton(app, 'Discard change');
+    await pressButton('Discard change to 3 Mill Lane');
+    await pressButton('Discard change');
 
     expect(screen.getByText('Everything is saved to your account')).toBeOnTheScreen();
   });
 
   it('warns that discarding a new property removes it', async () => {
-    const app = await openWithPlanRefusal();
+    await openWithPlanRefusal();
 
-    await pressButton(app, 'Discard change to 3 Mill Lane');
+    await pressButton('Discard change to 3 Mill Lane');
 
     expect(
       screen.getByText(
@@ -132,10 +128,10 @@ describe('SyncStatusScreen', () => {
   });
 
   it('keeps a refused change when the discard is cancelled', async () => {
-    const app = await openWithPlanRefusal();
+    await openWithPlanRefusal();
 
-    await pressButton(app, 'Discard change to 3 Mill Lane');
-    await pressButton(app, 'Cancel');
+    await pressButton('Discard change to 3 Mill Lane');
+    await pressButton('Cancel');
 
     expect(screen.getByText('2 changes need your attention')).toBeOnTheScreen();
   });
@@ -143,8 +139,8 @@ describe('SyncStatusScreen', () => {
   it('opens the form of an invalid change, where saving sends it again', async () => {
     const app = await openWithInvalidEdit();
 
-    await pressButton(app, 'Edit 14 Albion Street');
-    await pressButton(app, 'Save property');
+    await pressButton('Edit 14 Albion Street');
+    await pressButton('Save property');
 
     expect(getRents(app.account)).toEqual([1150]);
   });

@@ -1,13 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildId} from '../../../test/builders';
-import {
-  changeField,
-  LET_PROPERTY,
-  openCalculator,
-  toggleSwitch,
-} from '../../../test/calculatorScreens';
 import {RATE_TABLES, RATES_2026} from '../../../test/rateTables';
 import {advanceTime, type RenderAppOptions, type TestApp} from '../../../test/renderApp';
+import {changeField, toggleSwitch} from '../../../test/screenActions';
+import {LET_PROPERTY, openCalculator} from '../../../test/screenSetup';
 
 const SYNC_DURATION_MS = 5_000;
 

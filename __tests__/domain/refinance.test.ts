@@ -98,4 +98,15 @@ describe('calculateRefinanceTotals', () => {
 
     expect(calculateRefinanceTotals(options).exitCharge).toBe(1_500);
   });
+
+  it('omits the exit charge of a mortgage that is kept beside one that is switched', () => {
+    const options = rankOptions([
+      buildHolding({}, [
+        {ratePct: 2, fixEnd: '2029-06-01', ercPctByYear: [5]},
+        {ratePct: 8, balance: 20_000},
+      ]),
+    ]);
+
+    expect(calculateRefinanceTotals(options).exitCharge).toBe(0);
+  });
 });

@@ -28,6 +28,8 @@ export interface RefinanceOption {
   releasableEquity: number;
   /** The early repayment charges for leaving every mortgage today. */
   exitCharge: number;
+  /** The part of `exitCharge` on the mortgages that `annualSaving` counts. */
+  switchingCharge: number;
   /** The monthly change once every running fix has ended, or `null` if none is running. */
   fixEndPaymentChange: number | null;
   /** The most urgent status among the property's mortgages. */
@@ -41,7 +43,7 @@ export interface RefinanceTotals {
   annualSaving: number;
   releasableEquity: number;
   rentLimitedEquity: number;
-  /** The charges on the properties that have a saving. */
+  /** The charges on the mortgages that have a saving. */
   exitCharge: number;
 }
 
@@ -86,19 +88,21 @@ function calculateRefinanceOption(
 ): RefinanceOption {
   const {positions, value, debt} = holding;
   const fixStatuses = positions.map(position => getFixStatus(position, today));
-  const runningFixes = positions.filter(
-    ({mortgage, balance}) => balance > 0 && mortgage.fixEnd !== null && mortgage.fixEnd >= today,
-  );
+  const runningFixes = listUpcomingFixEnds([holding], today);
+  const getSaving = (position: MortgagePosition): number =>
+    calculateAnnualSaving(position, assumptions.marketRatePct);
+  const getCharge = ({mortgage}: MortgagePosition): number => calculateErc(mortgage, today);
   const releasableEquity = Math.max(0, (value * assumptions.targetLtvPct) / 100 - debt);
   const maximumLoan = calculateRentLimitedLoan(holding, assumptions);
   const rentLimitedEquity = Math.max(0, maximumLoan - debt);
   return {
     holding,
-    annualSaving: sumBy(positions, position =>
-      calculateAnnualSaving(position, assumptions.marketRatePct),
-    ),
+    annualSaving: sumBy(positions, getSaving),
     releasableEquity,
-    exitCharge: sumBy(positions, position => calculateErc(position.mortgage, today)),
+    exitCharge: sumBy(positions, getCharge),
+    switchingCharge: sumBy(positions, position =>
+      getSaving(position) > 0 ? getCharge(position) : 0,
+    ),
     fixEndPaymentChange:
       runningFixes.length > 0
         ? sumBy(runningFixes, ({mortgage}) => calculateFixEndPaymentChange(mortgage))
@@ -133,9 +137,7 @@ export function calculateRefinanceTotals(options: readonly RefinanceOption[]): R
     rentLimitedEquity: sumBy(options, option =>
       roundToPounds((option.rentLimit ?? option).releasableEquity),
     ),
-    exitCharge: sumBy(options, option =>
-      option.annualSaving > 0 ? roundToPounds(option.exitCharge) : 0,
-    ),
+    exitCharge: sumBy(options, option => roundToPounds(option.switchingCharge)),
   };
 }
 

@@ -2,7 +2,7 @@ import {LIMITS} from '../services/generated/limits';
 
 const AMOUNT_WITH_DECIMAL_POINT = /^-?(\d+|[1-9]\d{0,2}([, ]\d{3})+)(\.\d{0,2})?$/;
 const AMOUNT_WITH_DECIMAL_COMMA = /^-?(\d+|[1-9]\d{0,2}( \d{3})+),\d{1,2}$/;
-const DECIMAL = /^-?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL = /^-?(\d+(\.\d*)?|\.\d+)$/;
 const POSTCODE = new RegExp(LIMITS.postcodePattern);
 const INWARD_CODE_LENGTH = 3;
 
@@ -23,7 +23,7 @@ export function parseAmount(text: string): number | null {
 
 /** Parses a rate or a measurement, in which any comma is a decimal point: `4.5%` or `4,5`. */
 export function parseDecimal(text: string): number | null {
-  const digits = text.trim().replace(/\s*%$/, '').replace(',', '.');
+  const digits = text.trim().replace(/%$/, '').trim().replace(',', '.');
   return DECIMAL.test(digits) ? Number(digits) : null;
 }
 

@@ -9,6 +9,7 @@ describe('amount cells', () => {
     ['1.055,00', 1055],
     ['1\u00a0055', 1055],
     ['£1,055 pcm', 1055],
+    ['£1,055 p/m', 1055],
     ['GBP 1055', 1055],
     ['1.2k', 1200],
     ['916.666667', 916.67],
@@ -134,6 +135,16 @@ describe('date cells', () => {
     expect(mortgages[0]?.fields?.termEnd).toBe('2044-07-10');
   });
 
+  it('uses the remaining term when the mortgage term is a number of years', () => {
+    const {mortgages} = readEntry({
+      'Term End': undefined,
+      'Mortgage Term': '25',
+      'Remaining Term': '16',
+    });
+
+    expect(mortgages[0]?.fields?.termEnd).toBe('2043-01-10');
+  });
+
   it('reports a mortgage term in years, which may be the original term', () => {
     expect(readProblems({'Term End': undefined, 'Mortgage Term': '25'})).toMatchObject([
       {code: 'termAmbiguous'},
@@ -155,6 +166,13 @@ describe('text cells', () => {
     const {property} = readEntry({Address: 'Mill Wharf, m4 6de, England', Postcode: undefined});
 
     expect(property.fields).toMatchObject({addressLine: 'Mill Wharf, England', postcode: 'M4 6DE'});
+  });
+
+  it.each(['2 Mill Lane (LS6 1AB)', '2 Mill Lane - LS6 1AB'])('splits %j', cell => {
+    expect(readEntry({Address: cell, Postcode: undefined}).property.fields).toMatchObject({
+      addressLine: '2 Mill Lane',
+      postcode: 'LS6 1AB',
+    });
   });
 
   it('does not mistake a unit and a floor for a postcode', () => {

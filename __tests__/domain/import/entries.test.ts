@@ -33,6 +33,40 @@ describe('readEntries', () => {
     expect(readCsv(text).entries.map(entry => entry.mortgages.length)).toEqual([2]);
   });
 
+  it('adds a mortgage whose lender cell is merged with the row above', () => {
+    const text = `${buildCsv()}\n,,,,,,,,,,,,20000,5,Variable,IO,,,01/01/2040`;
+
+    expect(readCsv(text).entries.map(entry => entry.mortgages.length)).toEqual([2]);
+  });
+
+  it('counts a mortgage once when the row of each tenancy restates it', () => {
+    expect(readEntry({Rent: '500'}, {Rent: '450'}).mortgages).toHaveLength(1);
+  });
+
+  it('reports the rows under a second header whose columns are in another order', () => {
+    const secondTable = buildCsv([{Address: '2 Mill Lane'}]).replace('Rent,Costs', 'Costs,Rent');
+
+    const {entries} = readCsv(`${buildCsv()}\n${secondTable}`);
+
+    expect(entries.map(({property}) => property.problems[0]?.code)).toEqual([
+      undefined,
+      'headersDiffer',
+    ]);
+  });
+
+  it.each(['Joint', 'Owner A & Owner B', 'Mr and Mrs A'])('asks for the share of %j', cell => {
+    expect(readProblems({Owner: cell})).toMatchObject([
+      {code: 'required', field: 'ownershipSharePct'},
+    ]);
+  });
+
+  it.each([{Owner: 'Joint', Share: '50%'}, {Owner: 'A & B Homes Ltd'}])(
+    'does not ask for the share of %j',
+    cells => {
+      expect(readProblems(cells)).toEqual([]);
+    },
+  );
+
   it('adds a row with the same address and no postcode to the property above', () => {
     expect(readEntry({}, {Postcode: '', ...SECOND_LOAN}).mortgages).toHaveLength(2);
   });
@@ -57,12 +91,14 @@ describe('readEntries', () => {
     expect(readEntry({Address: 'Total House'}).property.fields?.addressLine).toBe('Total House');
   });
 
-  it.each([{Balance: '£0'}, {Balance: '', Lender: 'Cash'}, {Balance: '-', Lender: '', Rate: ''}])(
-    'reads %j as no mortgage',
-    cells => {
-      expect(readEntry(cells).mortgages).toEqual([]);
-    },
-  );
+  it.each([
+    {Balance: '£0'},
+    {Balance: '', Lender: 'Cash'},
+    {Balance: '-', Lender: '', Rate: ''},
+    {Balance: 'Nil', Lender: 'Paid off'},
+  ])('reads %j as no mortgage', cells => {
+    expect(readEntry(cells).mortgages).toEqual([]);
+  });
 
   it('asks for the balance of a named lender', () => {
     expect(readProblems({Balance: ''})).toMatchObject([{code: 'required', field: 'balance'}]);

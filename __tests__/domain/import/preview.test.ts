@@ -35,6 +35,12 @@ describe('previewImport', () => {
     expect(getStatuses(items)).toEqual(['duplicate', 'duplicate']);
   });
 
+  it('recognises a saved property whose address line includes its postcode', () => {
+    const savedProperties = [buildProperty({addressLine: '14 Albion Street, LS6 1AB'})];
+
+    expect(getStatuses(previewRows([{}], {savedProperties}))).toEqual(['duplicate']);
+  });
+
   it('does not ask the user to complete a duplicate', () => {
     const items = previewRows([{Type: 'HMO'}], {savedProperties: [buildProperty()]});
 

@@ -23,6 +23,8 @@ describe('readSheet', () => {
     ['title rows', `My portfolio\nUpdated 10 January, 2027\n\n${CLEAN_FILE}`],
     ['title rows and semicolons', `Rent, value, and loans\n\n${buildCsv(ROWS, ';')}`],
     ['empty rows', `${CLEAN_FILE.replace(/\n/g, '\n\n,,,\n')}\n\n`],
+    ['100,000 trailing empty rows', `${CLEAN_FILE}${'\n,,,'.repeat(100_000)}`],
+    ['a last cell that ends in a line break', CLEAN_FILE.replace(/[^,]+$/, '"$&\n"')],
     ['a totals row', `${CLEAN_FILE}\nTotal,,,,,,344000,,,2110,,,258000`],
     ['an unlabelled totals row', `${CLEAN_FILE}\n,,,,,,344000,,,2110,,,258000`],
     ['a repeated header', `${CLEAN_FILE}\n${CLEAN_FILE.split('\n')[0]}`],
@@ -48,6 +50,12 @@ describe('readSheet', () => {
     ['UTF-16', 'A\0d\0d\0', {code: 'notUtf8'}],
     ['an unclosed quote', 'Address,Rent\n"Flat 1,900', {code: 'unclosedQuote', rowNumber: 2}],
     ['5,001 rows', `Address,Rent${'\nFlat 1,900'.repeat(5001)}`, {code: 'tooManyRows'}],
+    ['data in row 20,001', `Address,Rent${'\n'.repeat(20_000)}Flat 1,900`, {code: 'tooManyRows'}],
+    [
+      'a line of 100,000 characters',
+      `Address,Rent\n${'a'.repeat(100_000)}`,
+      {code: 'tooManyColumns'},
+    ],
     ['201 columns', `Address,Rent${',Notes'.repeat(199)}\nFlat 1`, {code: 'tooManyColumns'}],
   ])('refuses %s', (_description, text, error) => {
     expect(readSheet(text).error).toEqual(error);

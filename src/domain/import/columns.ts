@@ -1,6 +1,4 @@
-import {z} from 'zod';
-
-export const PROPERTY_COLUMNS = [
+export const COLUMNS = [
   'addressLine',
   'postcode',
   'ownership',
@@ -17,9 +15,6 @@ export const PROPERTY_COLUMNS = [
   'monthlyRent',
   'annualRent',
   'monthlyCosts',
-] as const;
-
-export const MORTGAGE_COLUMNS = [
   'lender',
   'balance',
   'ratePct',
@@ -31,16 +26,13 @@ export const MORTGAGE_COLUMNS = [
   'remainingTermYears',
 ] as const;
 
-export const COLUMNS = [...PROPERTY_COLUMNS, ...MORTGAGE_COLUMNS] as const;
-export const columnSchema = z.enum(COLUMNS);
-
 /** What a spreadsheet column holds. */
-export type Column = z.infer<typeof columnSchema>;
+export type Column = (typeof COLUMNS)[number];
 /** The meaning of each column of a file, by index. `null` is not imported. */
 export type ColumnMapping = (Column | null)[];
 
 /** The recognised headers. The template and the schedule write the first of each list. */
-export const HEADERS_BY_COLUMN: Record<Column, [string, ...string[]]> = {
+const HEADERS_BY_COLUMN: Record<Column, [string, ...string[]]> = {
   addressLine: [
     'Address',
     'Property Address',
@@ -53,15 +45,24 @@ export const HEADERS_BY_COLUMN: Record<Column, [string, ...string[]]> = {
   ownership: ['Ownership', 'Owner', 'Held In'],
   ownershipSharePct: ['Share', '% Owned', 'Ownership Share', 'Ownership %'],
   type: ['Property Type', 'Type'],
-  bedrooms: ['Bedrooms', 'Beds', 'No of Bedrooms', 'Number of Bedrooms'],
+  bedrooms: ['Bedrooms', 'Beds', 'No of Bedrooms', 'Number of Bedrooms', 'No of Beds'],
   purchaseDate: ['Purchase Date', 'Date Bought', 'Date Purchased', 'Date of Purchase'],
   purchasePrice: ['Purchase Price', 'Price Paid'],
   deposit: ['Deposit'],
   depositPct: ['Deposit %'],
   purchaseCosts: ['Purchase Costs', 'Buying Costs'],
   improvementCosts: ['Improvement Costs', 'Improvements'],
-  ownValue: ['Current Market Value', 'Value', 'Est Value', 'Estimated Value', 'Current Value'],
-  monthlyRent: ['Monthly Rent', 'Rent', 'Rent PCM', 'Rent per Month'],
+  ownValue: [
+    'Current Market Value',
+    'Value',
+    'Est Value',
+    'Estimated Value',
+    'Current Value',
+    'Market Value',
+    'Valuation',
+    'Current Valuation',
+  ],
+  monthlyRent: ['Monthly Rent', 'Rent', 'Rent PCM', 'Rent per Month', 'Monthly Rental Income'],
   annualRent: ['Annual Rent', 'Yearly Rent', 'Rent PA'],
   monthlyCosts: ['Monthly Costs', 'Costs', 'Expenses', 'Monthly Expenses'],
   lender: ['Lender', 'Provider', 'Mortgage Lender'],
@@ -72,11 +73,22 @@ export const HEADERS_BY_COLUMN: Record<Column, [string, ...string[]]> = {
     'O/S',
     'Mortgage Balance',
     'Outstanding Balance',
+    'Mortgage Outstanding',
+    'Current Balance',
   ],
-  ratePct: ['Interest Rate', 'Rate', 'Mortgage Rate'],
+  ratePct: ['Interest Rate', 'Rate', 'Mortgage Rate', 'Current Rate'],
   rateType: ['Rate Type', 'Type Of Rate'],
   repayment: ['Repayment Type', 'IO/Rep', 'Repayment Method'],
-  fixEnd: ['Fixed Rate End Date', 'Product End', 'Deal Expiry', 'Fix End', 'Deal End'],
+  fixEnd: [
+    'Fixed Rate End Date',
+    'Product End',
+    'Deal Expiry',
+    'Fix End',
+    'Deal End',
+    'Fix End Date',
+    'Fixed Until',
+    'Product End Date',
+  ],
   followOnRatePct: ['Follow-on Rate', 'Reversion Rate', 'SVR'],
   termEnd: ['Term End', 'Mortgage Term', 'Term End Date'],
   remainingTermYears: ['Remaining Term (years)', 'Remaining Term', 'Years Remaining'],

@@ -5,16 +5,10 @@ import type {FieldName} from '../validation/fieldNames';
 import {fieldErrorCodeSchema} from '../validation/fieldSchemas';
 import {MORTGAGE_FIELD_NAMES, type MortgageSchema} from '../validation/mortgageSchema';
 import {PROPERTY_FIELD_NAMES, type PropertySchema} from '../validation/propertySchema';
+import {markImplausibleAmounts} from './plausibility';
 import type {RowGroup} from './rowGroups';
 import type {FieldReadings, RowReader, RowReading} from './rowReader';
-import type {
-  Assumption,
-  Draft,
-  MortgageDraft,
-  ProblemCode,
-  PropertyDraft,
-  RowProblem,
-} from './types';
+import type {Assumption, Draft, MortgageDraft, PropertyDraft, RowProblem} from './types';
 
 export interface DraftContext {
   reader: RowReader;
@@ -47,16 +41,6 @@ function validateValues<Values, Fields>(
   return {rowNumber: source.rowNumber, values, fields, problems};
 }
 
-/** Returns `draft` with a problem that concerns the whole of row `rowNumber`. */
-export function addRowProblem<Values, Fields>(
-  draft: Draft<Values, Fields>,
-  code: ProblemCode,
-  rowNumber: number,
-): Draft<Values, Fields> {
-  const problem = {code, rowNumber, field: null, header: null, cellText: ''};
-  return {...draft, fields: null, problems: [problem, ...draft.problems]};
-}
-
 /** Returns `assumedValue` only when the file has no cell for the field. */
 function getValue(fields: FieldReadings, field: FieldName, assumedValue = ''): string {
   const reading = fields[field];
@@ -85,6 +69,9 @@ export function createMortgageDraft(row: RowReading, context: DraftContext): Mor
 
 /** Takes each property field from the first row that has it. Rows that disagree are an error. */
 function mergePropertyFields(rows: RowReading[]): FieldReadings {
+  if (rows.length === 1 && rows[0]) {
+    return rows[0].fields;
+  }
   const merged: FieldReadings = {};
   for (const field of PROPERTY_FIELD_NAMES) {
     const readings = rows.flatMap(row => row.fields[field] ?? []);
@@ -111,7 +98,7 @@ export function createPropertyDraft(
   mortgages: MortgageDraft[],
   context: DraftContext,
 ): PropertyDraft {
-  const fields = mergePropertyFields(group.rows);
+  const fields = markImplausibleAmounts(mergePropertyFields(group.rows));
   const purchasePrice = getValue(fields, 'purchasePrice');
   const values = {
     postcode: getValue(fields, 'postcode'),

@@ -3,7 +3,7 @@ import type {IsoDate} from '../types';
 import {createMortgageSchema} from '../validation/mortgageSchema';
 import {createPropertySchema} from '../validation/propertySchema';
 import type {ColumnMapping} from './columns';
-import {addRowProblem, createMortgageDraft, createPropertyDraft, type DraftContext} from './drafts';
+import {createMortgageDraft, createPropertyDraft, type DraftContext} from './drafts';
 import {groupRows, type RowGroup, type SkippedRow} from './rowGroups';
 import {createRowReader} from './rowReader';
 import type {Sheet} from './sheet';
@@ -16,9 +16,8 @@ export interface ImportContents {
 
 function createEntry(group: RowGroup, context: DraftContext): ImportEntry {
   function checkAlignment<Values, Fields>(draft: Draft<Values, Fields>): Draft<Values, Fields> {
-    return group.misalignedRowNumbers.includes(draft.rowNumber)
-      ? addRowProblem(draft, 'extraCells', draft.rowNumber)
-      : draft;
+    const problem = group.alignmentProblems.find(({rowNumber}) => rowNumber === draft.rowNumber);
+    return problem ? {...draft, fields: null, problems: [problem, ...draft.problems]} : draft;
   }
 
   const mortgages = group.mortgageRows

@@ -36,7 +36,7 @@ export function readAmount(cell: string, divisor = 1): CellReading {
 }
 
 export function readMonthlyAmount(cell: string): CellReading {
-  return readAmount(cell.replace(/ ?(pcm|(per|a) month)$/i, ''));
+  return readAmount(cell.replace(/ ?(pcm|p\/?m|(per|a) month)$/i, ''));
 }
 
 /**

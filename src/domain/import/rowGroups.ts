@@ -1,22 +1,27 @@
-import {FIELD_NAMES} from '../validation/fieldNames';
+import type {FieldName} from '../validation/fieldNames';
+import {MORTGAGE_FIELD_NAMES} from '../validation/mortgageSchema';
 import {PROPERTY_FIELD_NAMES} from '../validation/propertySchema';
-import {countRecognisedHeaders} from './columns';
+import {countRecognisedHeaders, recogniseHeader} from './columns';
 import type {FieldReadings, RowReader, RowReading} from './rowReader';
 import type {Sheet, SheetRow} from './sheet';
-import {normaliseWords} from './textCells';
+import {normaliseWords, splitAddress} from './textCells';
+import type {RowProblem} from './types';
 
 const SUMMARY_LABEL = /^(grand |sub ?|portfolio )?(totals?|averages?|sum)\b/i;
-const CASH_PURCHASE_LENDER = /^(cash( purchase| buyer)?|no mortgage|unencumbered|mortgage.free)$/i;
+const CASH_PURCHASE_LENDER =
+  /^(cash( purchase| buyer)?|no mortgage|paid off|unencumbered|mortgage.free)$/i;
 const REPEATED_HEADER_MATCH_COUNT = 3;
-const SIGNATURE_FIELDS = FIELD_NAMES.filter(name => name !== 'addressLine' && name !== 'postcode');
+const PROPERTY_SIGNATURE_FIELDS = PROPERTY_FIELD_NAMES.filter(
+  name => name !== 'addressLine' && name !== 'postcode',
+);
 
 /** The rows of one property. */
 export interface RowGroup {
   firstRowNumber: number;
   rows: RowReading[];
   mortgageRows: RowReading[];
-  /** Rows with more cells than the header: an unquoted comma, as in £1,055, shifts later cells. */
-  misalignedRowNumbers: number[];
+  /** One for each row whose cells may not line up with the header. */
+  alignmentProblems: RowProblem[];
 }
 
 export interface SkippedRow {
@@ -27,7 +32,11 @@ export interface SkippedRow {
 
 /** Two properties are the same when their keys are equal. */
 export function getAddressKey(address: {addressLine: string; postcode: string}): string {
-  return `${address.postcode}|${normaliseWords(address.addressLine)}`;
+  return `${address.postcode}|${normaliseWords(splitAddress(address.addressLine).addressLine)}`;
+}
+
+function isRepeatedHeader(cells: string[]): boolean {
+  return countRecognisedHeaders(cells) >= REPEATED_HEADER_MATCH_COUNT;
 }
 
 /** Recognises a totals row, with or without a label, and a header that is printed again. */
@@ -37,10 +46,18 @@ function isSummaryRow({cells}: SheetRow, {fields}: RowReading): boolean {
     return false;
   }
   return (
-    !(fields.addressLine ?? fields.lender) ||
+    !(fields.addressLine ?? fields.lender ?? fields.fixEnd?.value ?? fields.termEnd?.value) ||
     cells.some(cell => SUMMARY_LABEL.test(cell)) ||
-    countRecognisedHeaders(cells) >= REPEATED_HEADER_MATCH_COUNT
+    isRepeatedHeader(cells)
   );
+}
+
+/** Whether a later header row gives a column another meaning than `headers` does. */
+function differsFromHeaders(cells: string[], headers: string[]): boolean {
+  return cells.some((cell, index) => {
+    const column = recogniseHeader(cell);
+    return column !== null && column !== recogniseHeader(headers[index] ?? '');
+  });
 }
 
 function hasMortgage({balance, lender, ratePct}: FieldReadings): boolean {
@@ -50,9 +67,9 @@ function hasMortgage({balance, lender, ratePct}: FieldReadings): boolean {
   return lender ? !CASH_PURCHASE_LENDER.test(lender.cellText) : Number(ratePct?.value) > 0;
 }
 
-function getRowSignature({fields}: RowReading): string {
+function getSignature({fields}: RowReading, fieldNames: readonly FieldName[]): string {
   // A cell cannot contain a tab: cleanCell replaces it.
-  return SIGNATURE_FIELDS.map(name => fields[name]?.value ?? fields[name]?.cellText).join('\t');
+  return fieldNames.map(name => fields[name]?.value ?? fields[name]?.cellText).join('\t');
 }
 
 /** Merged cells export as empty, so a further mortgage may have no property cells, or no postcode. */
@@ -75,41 +92,52 @@ export function groupRows(
   reader: RowReader,
 ): {groups: RowGroup[]; skippedRows: SkippedRow[]} {
   const groupByKey = new Map<string, RowGroup>();
-  const signatures = new Set<string>();
+  const rowSignatures = new Set<string>();
+  const mortgageSignatures = new Set<string>();
   const skippedRows: SkippedRow[] = [];
   let previousKey = '';
+  let isUnderOtherHeaders = false;
 
   for (const sheetRow of sheet.rows) {
-    const {rowNumber} = sheetRow;
+    const {rowNumber, cells} = sheetRow;
     const row = reader.readRow(sheetRow);
     if (isSummaryRow(sheetRow, row)) {
       skippedRows.push({rowNumber, reason: 'notProperty'});
+      if (isRepeatedHeader(cells)) {
+        isUnderOtherHeaders = differsFromHeaders(cells, sheet.headers);
+      }
       continue;
     }
     const previousGroup = groupByKey.get(previousKey);
     const key =
       previousGroup && continuesGroup(row, previousGroup) ? previousKey : getGroupKey(row);
-    const signature = `${key}|${getRowSignature(row)}`;
     previousKey = key;
-    if (signatures.has(signature)) {
+    const mortgageSignature = `${key}|${getSignature(row, MORTGAGE_FIELD_NAMES)}`;
+    const rowSignature = `${mortgageSignature}|${getSignature(row, PROPERTY_SIGNATURE_FIELDS)}`;
+    if (rowSignatures.has(rowSignature)) {
       skippedRows.push({rowNumber, reason: 'repeated'});
       continue;
     }
-    signatures.add(signature);
+    // A file with a row per tenancy restates the mortgage beside each rent.
+    const isMortgageRestated = row.fields.monthlyRent && mortgageSignatures.has(mortgageSignature);
+    rowSignatures.add(rowSignature);
+    mortgageSignatures.add(mortgageSignature);
 
     const group = groupByKey.get(key) ?? {
       firstRowNumber: rowNumber,
       rows: [],
       mortgageRows: [],
-      misalignedRowNumbers: [],
+      alignmentProblems: [],
     };
     groupByKey.set(key, group);
     group.rows.push(row);
-    if (hasMortgage(row.fields)) {
+    if (hasMortgage(row.fields) && !isMortgageRestated) {
       group.mortgageRows.push(row);
     }
-    if (sheetRow.cells.length > sheet.headers.length) {
-      group.misalignedRowNumbers.push(rowNumber);
+    // An unquoted comma, as in £1,055, adds a cell and shifts those after it.
+    if (isUnderOtherHeaders || cells.length > sheet.headers.length) {
+      const code = isUnderOtherHeaders ? 'headersDiffer' : 'extraCells';
+      group.alignmentProblems.push({code, rowNumber, field: null, header: null, cellText: ''});
     }
   }
   return {groups: [...groupByKey.values()], skippedRows};

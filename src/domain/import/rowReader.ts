@@ -23,6 +23,7 @@ import type {Sheet, SheetRow} from './sheet';
 import {
   isEmptyCell,
   readOwnership,
+  readOwnerShare,
   readPropertyType,
   readRateType,
   readRepayment,
@@ -64,7 +65,7 @@ function getPurchasePrice(fields: FieldReadings): number | null {
   return parseAmount(fields.purchasePrice?.value ?? '');
 }
 
-/** When two rules read one field, the earlier rule wins unless its cell is empty. */
+/** When two rules read one field, the earlier wins unless its cell is empty or a term in years. */
 function createFieldRules(hasMonthFirstDates: boolean, today: IsoDate): FieldRule[] {
   const year = Number(today.slice(0, 4));
   const pastDates: DateContext = {hasMonthFirstDates, latestYear: year + PURCHASE_YEAR_MARGIN};
@@ -77,6 +78,7 @@ function createFieldRules(hasMonthFirstDates: boolean, today: IsoDate): FieldRul
     ['postcode', 'addressLine', cell => readPostcode(splitAddress(cell).postcode)],
     ['ownership', 'ownership', readOwnership],
     ['ownershipSharePct', 'ownershipSharePct', cell => readPercentage(cell, 100)],
+    ['ownershipSharePct', 'ownership', readOwnerShare],
     ['type', 'type', readPropertyType],
     ['bedrooms', 'bedrooms', readBedrooms],
     ['purchaseDate', 'purchaseDate', cell => readDate(cell, pastDates)],
@@ -123,7 +125,8 @@ export function createRowReader(sheet: Sheet, mapping: ColumnMapping, today: Iso
       const fields: FieldReadings = {};
       for (const {field, columnIndex, header, readCell} of rules) {
         const cellText = cells[columnIndex] ?? '';
-        if (fields[field] || isEmptyCell(cellText)) {
+        const isRead = field in fields && fields[field]?.errorCode !== 'termAmbiguous';
+        if (isRead || isEmptyCell(cellText)) {
           continue;
         }
         const {value, errorCode} = readCell(cellText, fields);

@@ -5,6 +5,13 @@ import {cleanCell} from './csv';
 export const IMPORT_LIMITS = {maxMegabyteCount: 5, maxRowCount: 5000, maxColumnCount: 200} as const;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 30;
+/** Counts empty rows too, except those after the data. */
+const MAX_ROW_NUMBER = 20_000;
+/** Enough of a line for Papa Parse to guess its delimiter. */
+const DELIMITER_SAMPLE_LENGTH = 2_000;
+/** Far past what `maxColumnCount` cells of a spreadsheet take. */
+const OVERLONG_LINE = /^.{50000}/m;
+const LAST_CONTENT_CHARACTER = /[^,;\s][,;\s]*$/;
 const WORKBOOK_FILE_NAME = /\.(xls[xmb]?|ods|numbers)$/i;
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 
@@ -49,9 +56,15 @@ function findHeaderIndex(rows: string[][]): number {
 function getHeaderDelimiter(text: string): string | undefined {
   const parsedLines = text
     .split('\n', HEADER_SEARCH_ROW_COUNT)
-    .map(line => Papa.parse<string[]>(line));
+    .map(line => Papa.parse<string[]>(line.slice(0, DELIMITER_SAMPLE_LENGTH)));
   const lineCells = parsedLines.map(({data}) => data[0] ?? []);
   return parsedLines[findHeaderIndex(lineCells)]?.meta.delimiter;
+}
+
+/** Excel saves every row that was ever formatted, which can be a million empty ones. */
+function trimEmptyRows(text: string): string {
+  const lineEnd = text.indexOf('\n', text.search(LAST_CONTENT_CHARACTER));
+  return lineEnd < 0 ? text : text.slice(0, lineEnd + 1);
 }
 
 interface ParsedRows {
@@ -67,15 +80,18 @@ function parseRows(text: string): ParsedRows {
     delimiter: getHeaderDelimiter(text),
     step: ({data, errors}, parser) => {
       rowNumber += 1;
-      const cells = data.map(cleanCell);
+      const cells = data.slice(0, IMPORT_LIMITS.maxColumnCount).map(cleanCell);
       if (errors.some(error => error.type === 'Quotes')) {
         parsed.error = {code: 'unclosedQuote', rowNumber};
-      } else if (cells.slice(IMPORT_LIMITS.maxColumnCount).some(Boolean)) {
+      } else if (data.slice(IMPORT_LIMITS.maxColumnCount).join('').trim() !== '') {
         parsed.error = {code: 'tooManyColumns'};
-      } else if (parsed.rows.length > IMPORT_LIMITS.maxRowCount + HEADER_SEARCH_ROW_COUNT) {
+      } else if (
+        rowNumber > MAX_ROW_NUMBER ||
+        parsed.rows.length > IMPORT_LIMITS.maxRowCount + HEADER_SEARCH_ROW_COUNT
+      ) {
         parsed.error = {code: 'tooManyRows'};
       } else if (cells.some(Boolean)) {
-        parsed.rows.push({rowNumber, cells: cells.slice(0, IMPORT_LIMITS.maxColumnCount)});
+        parsed.rows.push({rowNumber, cells});
       }
       if (parsed.error) {
         parser.abort();
@@ -93,7 +109,10 @@ export function readSheet(text: string): SheetResult {
   if (text.includes('\uFFFD') || text.includes('\0')) {
     return {error: {code: 'notUtf8'}};
   }
-  const {rows: allRows, error} = parseRows(text.replace(/\r\n?/g, '\n'));
+  if (OVERLONG_LINE.test(text)) {
+    return {error: {code: 'tooManyColumns'}};
+  }
+  const {rows: allRows, error} = parseRows(trimEmptyRows(text).replace(/\r\n?/g, '\n'));
   if (error) {
     return {error};
   }

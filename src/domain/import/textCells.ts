@@ -2,9 +2,11 @@ import type {PropertyFields} from '../types';
 import type {RATE_TYPES, REPAYMENT_METHODS} from '../validation/mortgageSchema';
 import type {CellReading} from './types';
 
-const EMPTY_PLACEHOLDER = /^(£? ?[-–—]+|n\/?a|none|null)$/i;
+const EMPTY_PLACEHOLDER = /^(£? ?[-–—]+|n\/?a|none|nil|null)$/i;
 /** A postcode ends the address or one of its parts, so `Unit B2 1st Floor` holds none. */
-const POSTCODE_IN_ADDRESS = /(?:^|,? |,)([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2})(?:\.?$|(?=,))/i;
+const POSTCODE_IN_ADDRESS =
+  /(?:^|,? |,| [-–] )\(?([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2})\)?(?:\.?$|(?=,))/i;
+const JOINT_OWNERS = /&|\b(and|joint(ly)?)\b/i;
 
 const PROPERTY_TYPE_PATTERNS: Record<PropertyFields['type'], RegExp> = {
   flat: /\b(flat|apartment|maisonette|studio)\b/,
@@ -42,9 +44,10 @@ export function normaliseWords(text: string): string {
 
 /** Separates the postcode, if there is one, from the rest of an address. */
 export function splitAddress(cell: string): {addressLine: string; postcode: string} {
+  const postcode = POSTCODE_IN_ADDRESS.exec(cell)?.[1] ?? '';
   return {
-    addressLine: cell.replace(POSTCODE_IN_ADDRESS, '').replace(/^, ?/, ''),
-    postcode: POSTCODE_IN_ADDRESS.exec(cell)?.[1] ?? '',
+    addressLine: postcode ? cell.replace(POSTCODE_IN_ADDRESS, '').replace(/^, ?/, '') : cell,
+    postcode,
   };
 }
 
@@ -74,4 +77,10 @@ export function readRepayment(cell: string): CellReading {
 export function readOwnership(cell: string): CellReading {
   const isName = findChoices(cell, OWNERSHIP_PATTERNS).length === 0 && !/\d/.test(cell);
   return isName ? {value: ''} : readChoice(cell, OWNERSHIP_PATTERNS);
+}
+
+/** A cell that names joint owners rules out the default share of 100%. */
+export function readOwnerShare(cell: string): CellReading {
+  const isJoint = JOINT_OWNERS.test(cell) && readOwnership(cell).value !== 'company';
+  return isJoint ? {errorCode: 'required'} : {value: ''};
 }

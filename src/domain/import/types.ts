@@ -8,13 +8,16 @@ import type {PropertyValues} from '../validation/propertySchema';
 export type CellErrorCode =
   | 'amountAmbiguous'
   | 'percentAmbiguous'
+  | 'periodAmbiguous'
   | 'depositAmbiguous'
+  | 'depositMayBeTenancy'
   | 'dateOrderAmbiguous'
   | 'dateIsSerialNumber'
   | 'termAmbiguous'
   | 'choiceUnknown'
   | 'rowsDisagree'
-  | 'extraCells';
+  | 'extraCells'
+  | 'headersDiffer';
 
 export type ProblemCode = CellErrorCode | FieldErrorCode;
 

@@ -49,6 +49,11 @@ export function buildProperty(overrides: Partial<Property> = {}): Property {
   };
 }
 
+/** Returns `count` default properties with the ids 1 to `count`. */
+export function buildProperties(count: number): Property[] {
+  return Array.from({length: count}, (_, index) => buildProperty({id: buildId(index + 1)}));
+}
+
 /** An interest-only loan of £150,000 at 4% on the default property, without a fix end. */
 export function buildMortgage(overrides: Partial<Mortgage> = {}): Mortgage {
   return {

@@ -1,10 +1,12 @@
 import {createFakeTokenStorage} from '../dev/fakes/tokenStorage';
 import type {Account} from '../src/services/account/account';
+import type {AccountActions, AccountState} from '../src/services/account/types';
 import {
   createSession,
   type Session,
   type SessionNotice,
   type SessionServices,
+  type SessionStatus,
 } from '../src/services/session/session';
 import {createFakeKeyValueStorage, type FakeKeyValueStorage} from './fakes/keyValueStorage';
 import {createFakeNetworkMonitor, type FakeNetworkMonitor} from './fakes/networkMonitor';
@@ -17,8 +19,8 @@ export interface DeviceServices extends SessionServices {
 }
 
 export function createDeviceServices(
-  server: TestServer,
-  getCurrentTime = server.state.getCurrentTime,
+  server: Pick<TestServer, 'createHttpAdapter' | 'getCurrentTime'>,
+  getCurrentTime = server.getCurrentTime,
 ): DeviceServices {
   const networkMonitor = createFakeNetworkMonitor();
   return {
@@ -41,7 +43,7 @@ export async function flushPromises(): Promise<void> {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-/** The app's data layer without its screens. Requires fake timers. */
+/** The app's data layer without its screens. The methods that flush promises require fake timers. */
 export class Device {
   readonly services: DeviceServices;
   readonly notices: SessionNotice[] = [];
@@ -52,7 +54,7 @@ export class Device {
     this.session = this.createSession();
   }
 
-  get status(): string {
+  get status(): SessionStatus {
     return this.session.state.getState().status;
   }
 
@@ -64,11 +66,11 @@ export class Device {
     return account;
   }
 
-  get state(): ReturnType<Account['state']['getState']> {
+  get state(): AccountState {
     return this.account.state.getState();
   }
 
-  get actions(): Account['actions'] {
+  get actions(): AccountActions {
     return this.account.actions;
   }
 

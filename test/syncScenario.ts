@@ -1,10 +1,10 @@
 import type {Property} from '../src/domain/types';
-import {buildProperty} from './builders';
+import {buildProfile, buildProperty} from './builders';
 import {createDeviceServices, Device, flushPromises} from './device';
 import type {ServerAccount} from './server/serverState';
 import {createTestServer, type AccountOptions, type TestServer} from './server/testServer';
 
-export const START_TIME = '2027-01-10T12:00:00.000Z';
+const START_TIME = '2027-01-10T12:00:00.000Z';
 
 export interface SyncScenario {
   server: TestServer;
@@ -40,6 +40,11 @@ export async function saveProperty(device: Device, overrides: Partial<Property>)
   const property = buildProperty(overrides);
   await device.actions.saveProperty(property.id, property);
   await flushPromises();
+}
+
+/** Returns the storage key of an entry of the scenario's account. */
+export function getStorageKey(tableName: string, id: string): string {
+  return `account/${buildProfile().id}/${tableName}/${id}`;
 }
 
 export function getRents(source: Device | ServerAccount): number[] {

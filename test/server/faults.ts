@@ -18,6 +18,8 @@ export interface Fault {
   /** Answers with this error status, without processing the request. */
   status?: number;
   code?: ProblemCode;
+  /** Answers with `status` and this body instead of problem details, as a proxy does. */
+  proxyBody?: string;
   /** Processes the request at once and delays its response. */
   delayMs?: number;
   /** Processes the request and closes the connection instead of responding. */
@@ -39,6 +41,10 @@ export function createFaultMiddleware(faults: ActiveFault[]): RequestHandler {
     if (fault) {
       fault.count -= 1;
       response.locals.deliveryFault = fault;
+    }
+    if (fault?.proxyBody !== undefined) {
+      response.status(fault.status ?? 200).send(fault.proxyBody);
+      return;
     }
     if (fault?.status) {
       throw new Problem(

@@ -1,3 +1,4 @@
+import {clampUpdatedAt, isStaleWrite} from '../../server/src/sync/lastWriteWins';
 import {getPropertyLimit} from '../../src/domain/plans';
 import type {IsoTimestamp, Property} from '../../src/domain/types';
 import {LIMITS} from '../../src/services/generated/limits';
@@ -8,6 +9,10 @@ import {deleteMortgage, deleteProperty, type ServerAccount, type ServerState} fr
 
 interface Versioned {
   updatedAt: IsoTimestamp;
+}
+
+function isStale(input: Versioned, stored: Versioned): boolean {
+  return isStaleWrite(input.updatedAt, new Date(stored.updatedAt));
 }
 
 function assertNotDeleted(account: ServerAccount, id: string): void {
@@ -36,12 +41,9 @@ function assertWithinPlan(
 export function addRecordRoutes(addRoute: AddRoute, state: ServerState): void {
   let lastCreatedAtMs = 0;
 
-  function clampUpdatedAt(input: Versioned, stored?: Versioned): IsoTimestamp {
-    const latestTimeMs = Math.max(
-      state.getCurrentTime().getTime(),
-      stored ? Date.parse(stored.updatedAt) + 1 : 0,
-    );
-    return new Date(Math.min(Date.parse(input.updatedAt), latestTimeMs)).toISOString();
+  function getUpdatedAt(input: Versioned, stored?: Versioned): IsoTimestamp {
+    const storedUpdatedAt = stored && new Date(stored.updatedAt);
+    return clampUpdatedAt(input.updatedAt, storedUpdatedAt, state.getCurrentTime()).toISOString();
   }
 
   /** Increases on each call, although a test's clock may stand still. */
@@ -54,11 +56,11 @@ export function addRecordRoutes(addRoute: AddRoute, state: ServerState): void {
   addRoute('delete', '/me', 204, ({getAccount}) => state.accounts.delete(getAccount().profile.id));
   addRoute('put', '/me', 200, ({body, getAccount}) => {
     const account = getAccount();
-    if (body.updatedAt > account.profile.updatedAt) {
+    if (!isStale(body, account.profile)) {
       account.profile = {
         ...account.profile,
         ...body,
-        updatedAt: clampUpdatedAt(body, account.profile),
+        updatedAt: getUpdatedAt(body, account.profile),
       };
     }
     return account.profile;
@@ -72,7 +74,7 @@ export function addRecordRoutes(addRoute: AddRoute, state: ServerState): void {
     const account = getAccount();
     const stored = account.properties.get(id);
     assertNotDeleted(account, id);
-    if (stored && body.updatedAt <= stored.updatedAt) {
+    if (stored && isStale(body, stored)) {
       return stored;
     }
     assertWithinPlan(account, id);
@@ -80,7 +82,7 @@ export function addRecordRoutes(addRoute: AddRoute, state: ServerState): void {
     const property: Property = {
       ...(stored ?? buildProperty({id, createdAt: getNextCreatedAt()})),
       ...body,
-      updatedAt: clampUpdatedAt(body, stored),
+      updatedAt: getUpdatedAt(body, stored),
     };
     account.properties.set(id, property);
     const {basis} = buildMarketValuation(property);
@@ -102,7 +104,7 @@ export function addRecordRoutes(addRoute: AddRoute, state: ServerState): void {
     if (!account.properties.has(body.propertyId)) {
       throw new Problem(409, 'property_not_synced');
     }
-    if (stored && body.updatedAt <= stored.updatedAt) {
+    if (stored && isStale(body, stored)) {
       return stored;
     }
     assertWithinPlan(account, body.propertyId);
@@ -113,7 +115,7 @@ export function addRecordRoutes(addRoute: AddRoute, state: ServerState): void {
       throw new Problem(403, 'mortgage_limit_reached');
     }
 
-    const mortgage = {...body, id, updatedAt: clampUpdatedAt(body, stored)};
+    const mortgage = {...body, id, updatedAt: getUpdatedAt(body, stored)};
     account.mortgages.set(id, mortgage);
     return mortgage;
   });

@@ -30,7 +30,7 @@ export interface ServerAccount {
   deletedIds: Set<string>;
 }
 
-export interface RefreshToken {
+interface RefreshToken {
   userId: string;
   family: {isRevoked: boolean};
   successor: string | null;

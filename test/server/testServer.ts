@@ -34,9 +34,10 @@ export interface AccountOptions {
   comparables?: ServerAccount['comparables'];
 }
 
-/** The API in memory. It follows the real server's sync and plan rules, but validates no fields. */
+/** The API in memory. It follows the real sync and plan rules, but validates no fields and runs no jobs. */
 export interface TestServer {
   state: ServerState;
+  getCurrentTime(): Date;
   /** Every request that reached the server, oldest first. */
   requests: LoggedRequest[];
   /** Its password is `TEST_PASSWORD`. */
@@ -95,6 +96,7 @@ export function createTestServer(getCurrentTime: () => Date): TestServer {
 
   return {
     state,
+    getCurrentTime,
     requests,
     createAccount({
       email = TEST_EMAIL,

@@ -1,7 +1,8 @@
 import {AxiosError, type AxiosAdapter} from 'axios';
+import {listSchema} from '../../../src/services/api/bodySchemas';
 import {createHttpClient, type HttpClient} from '../../../src/services/api/httpClient';
 
-const REQUEST = {method: 'GET', url: '/properties'};
+const REQUEST = {method: 'GET', url: '/properties', bodySchema: listSchema};
 
 function createClientAnswering(status: number, data: string, headers = {}): HttpClient {
   const httpAdapter: AxiosAdapter = async config => {
@@ -44,6 +45,12 @@ describe('createHttpClient', () => {
     });
   });
 
+  it('rejects a 304 to a request without an ETag', async () => {
+    const client = createClientAnswering(304, '');
+
+    await expect(client.sendRequest(REQUEST)).rejects.toMatchObject({status: null});
+  });
+
   it("does not count a proxy's 403 page as a refusal", async () => {
     const client = createClientAnswering(403, '<html>Forbidden</html>');
 
@@ -55,7 +62,9 @@ describe('createHttpClient', () => {
   });
 
   it('counts a 403 with problem details as a refusal', async () => {
-    const client = createClientAnswering(403, '{"code":"plan_limit_reached"}');
+    const client = createClientAnswering(403, '{"code":"plan_limit_reached"}', {
+      'content-type': 'application/problem+json; charset=utf-8',
+    });
 
     await expect(client.sendRequest(REQUEST)).rejects.toMatchObject({
       code: 'plan_limit_reached',

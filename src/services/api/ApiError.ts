@@ -2,10 +2,11 @@ import type {components} from '../generated/api';
 
 export type ProblemCode = components['schemas']['ProblemCode'];
 
-const RETRYABLE_CLIENT_STATUSES = [408, 409, 429];
+// The API answers 404 to a path that a proxy has misrouted.
+const RETRYABLE_CLIENT_STATUSES = [404, 409, 429];
 
 export class ApiError extends Error {
-  /** `null` when there was no response: no network, a timeout or an aborted request. */
+  /** `null` without a response from the API: no network, a timeout, an abort or a captive portal. */
   readonly status: number | null;
   /** `null` unless the response held problem details. */
   readonly code: ProblemCode | null;

@@ -1,20 +1,23 @@
-import type {AxiosRequestConfig} from 'axios';
 import type {ComparableSale, Mortgage, Profile, Property, Subscription} from '../../domain/types';
 import type {components, paths} from '../generated/api';
 import type {Receipt} from '../interfaces';
-import type {HttpClient} from './httpClient';
+import {listSchema, recordSchema, subscriptionSchema} from './bodySchemas';
+import type {ApiRequest, HttpClient} from './httpClient';
 
 type Schemas = components['schemas'];
 
-export type PullPath =
-  | '/me'
-  | '/subscription'
-  | '/properties'
-  | '/mortgages'
-  | '/valuations'
-  | '/price-index-series'
-  | '/rate-tables'
-  | '/stock-series';
+const BODY_SCHEMA_BY_PULL_PATH = {
+  '/me': recordSchema,
+  '/subscription': subscriptionSchema,
+  '/properties': listSchema,
+  '/mortgages': listSchema,
+  '/valuations': listSchema,
+  '/price-index-series': listSchema,
+  '/rate-tables': listSchema,
+  '/stock-series': listSchema,
+};
+
+export type PullPath = keyof typeof BODY_SCHEMA_BY_PULL_PATH;
 
 export type PullBody<Path extends PullPath> =
   paths[Path]['get']['responses'][200]['content']['application/json'];
@@ -44,9 +47,13 @@ export interface AccountApi {
 }
 
 export function createAccountApi(client: HttpClient): AccountApi {
-  async function fetchBody<Body>(request: AxiosRequestConfig): Promise<Body> {
+  async function fetchBody<Body>(request: ApiRequest): Promise<Body> {
     const response = await client.sendRequest<Body>(request);
     return response.data;
+  }
+
+  function putRecord<Value>(url: string, data: object): Promise<Value> {
+    return fetchBody({method: 'PUT', url, data, bodySchema: recordSchema});
   }
 
   return {
@@ -55,28 +62,31 @@ export function createAccountApi(client: HttpClient): AccountApi {
         method: 'GET',
         url: path,
         headers: etag === null ? {} : {'If-None-Match': etag},
+        bodySchema: BODY_SCHEMA_BY_PULL_PATH[path],
       });
       if (status === 304) {
         return null;
       }
       return {path, body: data, etag: typeof headers.etag === 'string' ? headers.etag : null};
     },
-    putProfile({id, email, createdAt, ...input}) {
-      return fetchBody({method: 'PUT', url: '/me', data: input satisfies Schemas['ProfileInput']});
-    },
-    putProperty({id, createdAt, locationStatus, lat, lng, country, epcBand, ...input}) {
-      const data: Schemas['PropertyInput'] = input;
-      return fetchBody({method: 'PUT', url: `/properties/${id}`, data});
-    },
-    putMortgage({id, ...input}) {
-      const data: Schemas['MortgageInput'] = input;
-      return fetchBody({method: 'PUT', url: `/mortgages/${id}`, data});
-    },
+    putProfile: ({id, email, createdAt, ...input}) =>
+      putRecord('/me', input satisfies Schemas['ProfileInput']),
+    putProperty: ({id, createdAt, locationStatus, lat, lng, country, epcBand, ...input}) =>
+      putRecord(`/properties/${id}`, input satisfies Schemas['PropertyInput']),
+    putMortgage: ({id, ...input}) =>
+      putRecord(`/mortgages/${id}`, input satisfies Schemas['MortgageInput']),
     deleteProperty: id => fetchBody({method: 'DELETE', url: `/properties/${id}`}),
     deleteMortgage: id => fetchBody({method: 'DELETE', url: `/mortgages/${id}`}),
     deleteAccount: () => fetchBody({method: 'DELETE', url: '/me'}),
-    verifyReceipt: data => fetchBody({method: 'POST', url: '/subscription/verify', data}),
+    verifyReceipt: data =>
+      fetchBody({
+        method: 'POST',
+        url: '/subscription/verify',
+        data,
+        bodySchema: subscriptionSchema,
+      }),
     refreshValuation: id => fetchBody({method: 'POST', url: `/properties/${id}/valuation/refresh`}),
-    fetchComparables: id => fetchBody({method: 'GET', url: `/properties/${id}/comparables`}),
+    fetchComparables: id =>
+      fetchBody({method: 'GET', url: `/properties/${id}/comparables`, bodySchema: listSchema}),
   };
 }

@@ -1,5 +1,6 @@
 import type {paths} from '../generated/api';
 import type {SessionTokens} from '../interfaces';
+import {tokensSchema} from './bodySchemas';
 import type {HttpClient} from './httpClient';
 
 type AuthPath = Extract<keyof paths, `/auth/${string}`>;
@@ -15,7 +16,13 @@ export async function requestTokens<Path extends TokenPath>(
   data: AuthBody<Path>,
   signal?: AbortSignal,
 ): Promise<SessionTokens> {
-  const response = await httpClient.sendRequest<SessionTokens>({method: 'POST', url, data, signal});
+  const response = await httpClient.sendRequest<SessionTokens>({
+    method: 'POST',
+    url,
+    data,
+    signal,
+    bodySchema: tokensSchema,
+  });
   return response.data;
 }
 

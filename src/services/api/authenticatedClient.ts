@@ -1,8 +1,8 @@
-import type {AxiosRequestConfig, AxiosResponse} from 'axios';
+import type {AxiosResponse} from 'axios';
 import type {SessionTokens, TokenStorage} from '../interfaces';
 import {ApiError} from './ApiError';
 import {requestTokens} from './authApi';
-import type {HttpClient} from './httpClient';
+import type {ApiRequest, HttpClient} from './httpClient';
 
 export type SessionEndReason = 'refreshRefused' | 'accountDeleted';
 
@@ -47,7 +47,7 @@ export function createAuthenticatedClient({
     }
   }
 
-  async function sendWithToken<Body>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
+  async function sendWithToken<Body>(request: ApiRequest): Promise<AxiosResponse<Body>> {
     const headers = {...request.headers, Authorization: `Bearer ${tokens.accessToken}`};
     try {
       return await httpClient.sendRequest<Body>({...request, headers, signal});
@@ -60,7 +60,7 @@ export function createAuthenticatedClient({
   }
 
   return {
-    async sendRequest<Body>(request: AxiosRequestConfig) {
+    async sendRequest<Body>(request: ApiRequest) {
       const sentTokens = tokens;
       try {
         return await sendWithToken<Body>(request);

@@ -1,15 +1,40 @@
 import axios, {type AxiosRequestConfig, type AxiosResponse} from 'axios';
+import type {ZodType} from 'zod';
 import type {components} from '../generated/api';
 import type {Services} from '../interfaces';
 import {ApiError} from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const EMPTY_RESPONSE_STATUSES = [202, 204];
+
+export interface ApiRequest extends AxiosRequestConfig {
+  /** Omitted when the API answers 202 or 204, without a body. */
+  bodySchema?: ZodType;
+}
 
 export interface HttpClient {
-  /** Resolves for a 2xx or 304 response, and otherwise rejects with `ApiError`. */
-  sendRequest<Body>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>>;
+  /** Resolves for the API's 2xx or 304 response, and otherwise rejects with `ApiError`. */
+  sendRequest<Body>(request: ApiRequest): Promise<AxiosResponse<Body>>;
   /** Server time minus device time at the latest response, or `null` before the first. */
   getClockOffsetMs(): number | null;
+}
+
+/** A proxy or a captive portal may report success for a request that never reached the API. */
+function isApiSuccess({bodySchema, headers}: ApiRequest, {status, data}: AxiosResponse): boolean {
+  if (status === 304) {
+    return headers?.['If-None-Match'] !== undefined;
+  }
+  return bodySchema ? bodySchema.safeParse(data).success : EMPTY_RESPONSE_STATUSES.includes(status);
+}
+
+// The axios error holds tokens and passwords, so it is not kept as the cause.
+function createApiError(
+  {method, url}: ApiRequest,
+  response?: AxiosResponse<components['schemas']['Problem'] | null>,
+): ApiError {
+  const isProblem = String(response?.headers['content-type']).includes('application/problem+json');
+  const code = isProblem ? response?.data?.code : null;
+  return new ApiError(`${method} ${url}`, response?.status ?? null, code ?? null);
 }
 
 export function createHttpClient(
@@ -20,9 +45,6 @@ export function createHttpClient(
     adapter: services.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: status => (status >= 200 && status < 300) || status === 304,
-    // By default axios passes a body that is not JSON through as a string.
-    responseType: 'json',
-    transitional: {silentJSONParsing: false},
   });
   let clockOffsetMs: number | null = null;
 
@@ -35,22 +57,16 @@ export function createHttpClient(
   }
 
   return {
-    async sendRequest<Body>(request: AxiosRequestConfig) {
-      try {
-        const response = await client.request<Body>(request);
-        recordClockOffset(response);
-        return response;
-      } catch (error) {
-        if (!axios.isAxiosError<components['schemas']['Problem'] | null>(error)) {
-          throw error;
-        }
-        // The axios error holds tokens and passwords, so it is not kept as the cause.
-        throw new ApiError(
-          `${request.method} ${request.url}`,
-          error.response?.status ?? null,
-          error.response?.data?.code ?? null,
-        );
+    async sendRequest<Body>(request: ApiRequest) {
+      const {bodySchema, ...config} = request;
+      const response = await client.request<Body>(config).catch((error: unknown) => {
+        throw axios.isAxiosError(error) ? createApiError(request, error.response) : error;
+      });
+      if (!isApiSuccess(request, response)) {
+        throw createApiError(request);
       }
+      recordClockOffset(response);
+      return response;
     },
     getClockOffsetMs: () => clockOffsetMs,
   };

@@ -1,6 +1,6 @@
 import type {KeyValueStorage} from './interfaces';
 
-export const DISCLAIMER_ACCEPTED_KEY = 'quoin/disclaimerAccepted';
+const DISCLAIMER_ACCEPTED_KEY = 'quoin/disclaimerAccepted';
 
 export async function readDisclaimerAccepted(storage: KeyValueStorage): Promise<boolean> {
   const entries = await storage.getMany([DISCLAIMER_ACCEPTED_KEY]);

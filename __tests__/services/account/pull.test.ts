@@ -113,6 +113,15 @@ describe('a pull', () => {
     expect(device.state).toMatchObject({properties: [], connection: 'serverError'});
   });
 
+  it('shows a mortgage that arrived one pull before its property', async () => {
+    const {device, account} = await startScenario({properties: [], mortgages: [buildMortgage()]});
+    account.properties.set(buildId(1), buildProperty());
+
+    await device.actions.synchronise();
+
+    expect(device.state.mortgages).toMatchObject([{lender: 'Example Bank'}]);
+  });
+
   it('applies the records and keeps the cached valuations when only those fail', async () => {
     const {device, server, account} = await startScenario({
       marketValuations: [buildMarketValuation(buildProperty())],

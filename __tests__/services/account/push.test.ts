@@ -1,4 +1,4 @@
-import {buildId, buildMortgage, buildProperty} from '../../../test/builders';
+import {buildId, buildMortgage, buildProperties, buildProperty} from '../../../test/builders';
 import {flushPromises} from '../../../test/device';
 import {deleteMortgage, deleteProperty} from '../../../test/server/serverState';
 import {getRents, getSyncStatuses, saveProperty, startScenario} from '../../../test/syncScenario';
@@ -146,6 +146,34 @@ describe('last write wins', () => {
     expect(device.state.properties[0]?.updatedAt).toBe('2027-01-10T12:30:00.001Z');
   });
 
+  it('keeps an edit that is made after the clock is set back offline', async () => {
+    const {device, account} = await startScenario();
+    await saveProperty(device, {monthlyRent: 1100});
+    await device.setConnected(false);
+    jest.setSystemTime(new Date('2026-01-10T12:00:00Z'));
+    await saveProperty(device, {monthlyRent: 1200});
+    jest.setSystemTime(new Date('2027-01-10T13:00:00Z'));
+
+    await device.setConnected(true);
+
+    expect(getRents(account)).toEqual([1200]);
+  });
+
+  it('lets a later edit beat one made after the clock was set forward offline', async () => {
+    const {device, addDevice, account} = await startScenario();
+    await device.setConnected(false);
+    jest.setSystemTime(new Date('2028-01-10T12:00:00Z'));
+    await saveProperty(device, {monthlyRent: 1100});
+    jest.setSystemTime(new Date('2027-01-10T13:00:00Z'));
+    const otherDevice = await addDevice();
+    await device.setConnected(true);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    await saveProperty(otherDevice, {monthlyRent: 1200});
+
+    expect(getRents(account)).toEqual([1200]);
+  });
+
   it('stamps an edit once, however late it is sent', async () => {
     const {device, server} = await startScenario();
     await device.setConnected(false);
@@ -275,7 +303,7 @@ describe('backoff', () => {
     expect(server.getRequests(PUT_PROPERTY)).toHaveLength(1);
   });
 
-  it('lets other records overtake one that always times out', async () => {
+  it('sends later records although the first always times out', async () => {
     const {device, server, account} = await startScenario({properties: []});
     server.injectFault({request: PUT_PROPERTY, status: 504, count: Infinity});
     await device.actions.importRecords({
@@ -288,11 +316,11 @@ describe('backoff', () => {
     expect(getRents(account)).toEqual([900]);
   });
 
-  it('stops the push at the first sign that the server is down', async () => {
+  it('stops the push at the first 503', async () => {
     const {device, server} = await startScenario({properties: []});
     server.injectFault({status: 503, count: Infinity});
     await device.actions.importRecords({
-      properties: [buildProperty(), buildProperty({id: buildId(2)})],
+      properties: buildProperties(2),
       mortgages: [],
     });
 

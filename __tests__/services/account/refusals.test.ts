@@ -1,5 +1,5 @@
 import {createFakeReceipt} from '../../../dev/fakes/billing';
-import {buildId, buildMortgage, buildProperty} from '../../../test/builders';
+import {buildId, buildMortgage, buildProperties, buildProperty} from '../../../test/builders';
 import {flushPromises, type Device} from '../../../test/device';
 import {deleteProperty} from '../../../test/server/serverState';
 import {
@@ -10,7 +10,7 @@ import {
   type SyncScenario,
 } from '../../../test/syncScenario';
 
-const TWO_PROPERTIES = [buildProperty(), buildProperty({id: buildId(2)})];
+const TWO_PROPERTIES = buildProperties(2);
 const THIRD_PROPERTY = {id: buildId(3), addressLine: '3 Mill Lane', monthlyRent: 900};
 const thirdPropertyMortgage = buildMortgage({propertyId: THIRD_PROPERTY.id});
 
@@ -151,6 +151,32 @@ describe('a plan refusal', () => {
     await device.actions.synchronise();
 
     expect(getRents(account)).toEqual([1000, 1000, 900]);
+  });
+
+  it('is retried after a renewal, although no pull saw the plan lapse', async () => {
+    const {device, server, account} = await startScenario();
+    server.setTier(account, 'none');
+    server.injectFault({request: 'GET /subscription', status: 503});
+    await saveProperty(device, {monthlyRent: 1100});
+    await jest.advanceTimersByTimeAsync(500);
+    server.setTier(account, 'pro');
+
+    await device.actions.synchronise();
+
+    expect(getRents(account)).toEqual([1100]);
+  });
+
+  it('applies to the rest of an import after a downgrade during its push', async () => {
+    const {device, server, account} = await startScenario({properties: []});
+    server.injectFault({request: 'PUT', delayMs: 1000});
+    await device.actions.importRecords({properties: buildProperties(4), mortgages: []});
+    await flushPromises();
+    server.setTier(account, 'starter');
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(account.properties.size).toBe(2);
+    expect(getSyncStatuses(device)).toEqual(['refused', 'refused']);
   });
 
   it('is retried when it arrives after a purchase', async () => {

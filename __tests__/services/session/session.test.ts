@@ -202,6 +202,25 @@ describe('a refused refresh', () => {
   });
 });
 
+describe('tokens that cannot be read', () => {
+  it('can be discarded without losing the queue', async () => {
+    const {device, account} = await startScenario();
+    await device.setConnected(false);
+    await saveProperty(device, {monthlyRent: 1100});
+    jest
+      .spyOn(device.services.tokenStorage, 'readTokens')
+      .mockRejectedValue(new Error('Decryption failed'));
+    await device.restart();
+    await device.setConnected(true);
+
+    await device.session.actions.discardTokens();
+    expect(device.status).toBe('signedOut');
+    await device.signIn();
+
+    expect(getRents(account)).toEqual([1100]);
+  });
+});
+
 describe('signing out', () => {
   it('clears the device, offline too', async () => {
     const {device} = await startScenario();

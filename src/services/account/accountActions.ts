@@ -1,3 +1,4 @@
+import {createAccountExport} from '../export/accountExport';
 import {
   assertPropertyExists,
   revertChange,
@@ -55,6 +56,7 @@ export function createAccountActions(context: SyncContext, engine: SyncEngine): 
         });
       }),
     discardChange: change => runEdit([change.recordId], edit => revertChange(edit, change)),
+    createExport: () => createAccountExport(tables, context.getCurrentTime()),
     synchronise: engine.synchronise,
     async verifyReceipt(receipt) {
       const subscription = await api.verifyReceipt(receipt);

@@ -6,13 +6,10 @@ import type {KeyValueStorage} from '../interfaces';
  */
 const MAX_BATCH_SIZE = 999;
 
-async function forEachBatch<Item>(
-  items: Item[],
-  processBatch: (batch: Item[]) => Promise<void>,
-): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += MAX_BATCH_SIZE) {
-    await processBatch(items.slice(startIndex, startIndex + MAX_BATCH_SIZE));
-  }
+export function splitIntoBatches<Item>(items: Item[], batchSize = MAX_BATCH_SIZE): Item[][] {
+  return Array.from({length: Math.ceil(items.length / batchSize)}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
 }
 
 export async function readInBatches(
@@ -20,19 +17,14 @@ export async function readInBatches(
   keys: string[],
 ): Promise<Record<string, string | null>> {
   const values: Record<string, string | null> = {};
-  await forEachBatch(keys, async batch => {
+  for (const batch of splitIntoBatches(keys)) {
     Object.assign(values, await storage.getMany(batch));
-  });
+  }
   return values;
 }
 
-export function writeInBatches(
-  storage: KeyValueStorage,
-  entries: [key: string, value: string][],
-): Promise<void> {
-  return forEachBatch(entries, batch => storage.setMany(Object.fromEntries(batch)));
-}
-
-export function removeInBatches(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  return forEachBatch(keys, batch => storage.removeMany(batch));
+export async function removeInBatches(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  for (const batch of splitIntoBatches(keys)) {
+    await storage.removeMany(batch);
+  }
 }

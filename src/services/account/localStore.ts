@@ -1,14 +1,8 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import type {KeyValueStorage, Unsubscribe} from '../interfaces';
-import {readInBatches, removeInBatches, writeInBatches} from './batchedStorage';
-import {createTables, type Table, type Tables} from './tables';
-
-const SCHEMA_VERSION = 1;
-
-interface StoredEntry {
-  schemaVersion: number;
-  data: unknown;
-}
+import {splitIntoBatches} from './batchedStorage';
+import {getEntryKey, quarantineEntries, readEntries, serialiseEntry} from './storedEntries';
+import type {Table, Tables} from './tables';
 
 /** Collects writes. Tables show them only after the commit; the last write to an id wins. */
 export interface Transaction {
@@ -20,8 +14,8 @@ export interface Transaction {
 export interface LocalStore {
   tables: Tables;
   /**
-   * Runs `build` after all earlier transactions, stores its writes, and only then applies them to
-   * `tables`. Rejects, leaving `tables` unchanged, if `build` throws or storing fails.
+   * Runs `build` after all earlier transactions, and applies each of its writes to `tables` once
+   * it is stored. Rejects if `build` throws or storing fails.
    */
   runTransaction<Result>(build: (transaction: Transaction) => Result): Promise<Result>;
   subscribe(listener: () => void): Unsubscribe;
@@ -30,70 +24,49 @@ export interface LocalStore {
 }
 
 interface Write {
+  key: string;
   table: Table<unknown>;
   id: string;
   /** `undefined` removes the entry. */
   value: unknown;
 }
 
-function getKeyPrefix(userId: string): string {
-  return `account/${userId}/`;
-}
-
-async function listUserKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
-  const keyPrefix = getKeyPrefix(userId);
-  const keys = await storage.getAllKeys();
-  return keys.filter(key => key.startsWith(keyPrefix));
-}
-
-/** ETags go first, so that the next pull restores whatever an interrupted removal took. */
-export async function removeLocalStore(storage: KeyValueStorage, userId: string): Promise<void> {
-  const keys = await listUserKeys(storage, userId);
-  const etagKeys = keys.filter(key => key.startsWith(`${getKeyPrefix(userId)}etags/`));
-  await removeInBatches(storage, [...new Set([...etagKeys, ...keys])]);
-}
-
-async function readTables(storage: KeyValueStorage, userId: string): Promise<Tables> {
-  const tables = createTables();
-  const tableList: Table<unknown>[] = Object.values(tables);
-  const keys = await listUserKeys(storage, userId);
-  const jsonByKey = await readInBatches(storage, keys);
-
-  for (const key of keys) {
-    const [tableName, ...idSegments] = key.slice(getKeyPrefix(userId).length).split('/');
-    const table = tableList.find(({name}) => name === tableName);
-    const entry: StoredEntry | null = JSON.parse(jsonByKey[key] ?? 'null');
-    if (table === undefined || entry?.schemaVersion !== SCHEMA_VERSION) {
-      throw new Error(`Unreadable entry: key=${key}, schemaVersion=${entry?.schemaVersion}`);
-    }
-    table.entries.set(idSegments.join('/'), entry.data);
-  }
-  return tables;
-}
-
-async function storeWrites(storage: KeyValueStorage, writes: Map<string, Write>): Promise<void> {
-  const removedKeys: string[] = [];
-  const jsonEntries: [string, string][] = [];
-  writes.forEach(({value}, key) => {
-    if (value === undefined) {
-      removedKeys.push(key);
-    } else {
-      const entry: StoredEntry = {schemaVersion: SCHEMA_VERSION, data: value};
-      jsonEntries.push([key, JSON.stringify(entry)]);
-    }
-  });
-
+/** Applies each batch once it is stored, so that after a failure the tables still equal storage. */
+async function storeWrites(storage: KeyValueStorage, writes: Write[]): Promise<void> {
   // Removals go first, so that a kill between the calls cannot store an ETag ahead of its data.
-  await removeInBatches(storage, removedKeys);
-  await writeInBatches(storage, jsonEntries);
+  for (const batch of splitIntoBatches(writes.filter(({value}) => value === undefined))) {
+    await storage.removeMany(batch.map(({key}) => key));
+    batch.forEach(({table, id}) => table.entries.delete(id));
+  }
+  for (const batch of splitIntoBatches(writes.filter(({value}) => value !== undefined))) {
+    await storage.setMany(
+      Object.fromEntries(batch.map(({key, value}) => [key, serialiseEntry(value)])),
+    );
+    batch.forEach(({table, id, value}) => table.entries.set(id, value));
+  }
 }
 
-/** Rejects if any entry is unreadable, so that a partial store is never shown or written back. */
+async function loadTables(
+  storage: KeyValueStorage,
+  userId: string,
+  onQuarantine: () => void,
+): Promise<Tables> {
+  const {tables, unreadableEntries} = await readEntries(storage, userId);
+  if (unreadableEntries.length === 0) {
+    return tables;
+  }
+  await quarantineEntries(storage, userId, tables.unreadableEntries, unreadableEntries);
+  onQuarantine();
+  return (await readEntries(storage, userId)).tables;
+}
+
+/** Rejects, without writing, if storage cannot be read. Quarantines entries that cannot be parsed. */
 export async function openLocalStore(
   storage: KeyValueStorage,
   userId: string,
+  onQuarantine: () => void,
 ): Promise<LocalStore> {
-  const tables = await readTables(storage, userId);
+  const tables = await loadTables(storage, userId, onQuarantine);
   const listeners = new Set<() => void>();
   let lastTransaction: Promise<unknown> = Promise.resolve();
   let isClosed = false;
@@ -102,14 +75,14 @@ export async function openLocalStore(
     const writes = new Map<string, Write>();
 
     function addWrite(table: Table<unknown>, id: string, nextValue: unknown): void {
-      const key = `${getKeyPrefix(userId)}${table.name}/${id}`;
+      const key = getEntryKey(userId, table, id);
       const currentValue = table.entries.get(id);
       // Equal data keeps its identity, so it is neither written nor rendered again.
       const value = replaceEqualDeep(currentValue, nextValue);
       if (value === currentValue) {
         writes.delete(key);
       } else {
-        writes.set(key, {table, id, value});
+        writes.set(key, {key, table, id, value});
       }
     }
 
@@ -118,11 +91,9 @@ export async function openLocalStore(
       removeEntry: (table, id) => addWrite(table, id, undefined),
     });
     if (writes.size > 0) {
-      await storeWrites(storage, writes);
-      writes.forEach(({table, id, value}) =>
-        value === undefined ? table.entries.delete(id) : table.entries.set(id, value),
+      await storeWrites(storage, [...writes.values()]).finally(() =>
+        listeners.forEach(listener => listener()),
       );
-      listeners.forEach(listener => listener());
     }
     return result;
   }

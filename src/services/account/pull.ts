@@ -1,3 +1,4 @@
+import {shallow} from 'zustand/vanilla/shallow';
 import type {Subscription} from '../../domain/types';
 import type {PullBody, PullPath, Representation} from '../api/accountApi';
 import type {Transaction} from './localStore';
@@ -104,8 +105,9 @@ export async function pullAccount(context: SyncContext): Promise<void> {
   const [profile, properties, mortgages, valuations, priceIndexSeries, rateTables, subscription] =
     updates;
 
-  // Before the new tier is stored, so that a kill in between cannot skip the retry.
-  if (subscription && subscription.body.tier !== getStoredTier(tables)) {
+  // Any change counts, because a renewal may follow a lapse that no pull saw. This precedes the
+  // commit, so that a kill in between cannot skip the retry.
+  if (subscription && !shallow(subscription.body, previousSubscription?.value)) {
     await context.retryLimitRefusals();
   }
 
@@ -116,14 +118,18 @@ export async function pullAccount(context: SyncContext): Promise<void> {
     replaceEntries(transaction, tables.valuations, valuations, ({propertyId}) => propertyId);
     replaceEntries(transaction, tables.priceIndexSeries, priceIndexSeries, ({id}) => id);
     replaceEntries(transaction, tables.rateTables, rateTables, ({taxYear}) => taxYear);
-    storeEtags(context, transaction, updates);
 
     const subscriptionValue = subscription?.body ?? previousSubscription?.value;
-    if (tables.subscription.entries.get(SINGLETON_ID) !== previousSubscription) {
-      // A receipt was verified during the pull, so this response is the older one.
-      transaction.setEntry(tables.etags, '/subscription', null);
-    } else if (subscriptionValue) {
+    const wasVerifiedDuringPull =
+      tables.subscription.entries.get(SINGLETON_ID) !== previousSubscription;
+    if (subscriptionValue && !wasVerifiedDuringPull) {
       writeSubscription(context, transaction, subscriptionValue);
+    }
+
+    // After the data, so that a kill between two batches cannot leave an ETag without its body.
+    storeEtags(context, transaction, updates);
+    if (wasVerifiedDuringPull) {
+      transaction.setEntry(tables.etags, '/subscription', null);
     }
     if (marketErrors.length === 0) {
       transaction.setEntry(tables.lastPull, SINGLETON_ID, {

@@ -1,5 +1,6 @@
 import type {Tier} from '../../domain/types';
 import {ApiError, type ProblemCode} from '../api/ApiError';
+import {splitIntoBatches} from './batchedStorage';
 import {
   getRecordCollections,
   listMortgageRecords,
@@ -57,7 +58,7 @@ async function sendRecord<Value extends RecordValue>(
       throw error;
     }
     const {code} = error;
-    if (code === 'record_deleted' || (code === 'not_found' && queue.operation === 'delete')) {
+    if (code === 'record_deleted') {
       return {sentRecord, type: 'deleted'};
     }
     if (error.isRefusal) {
@@ -123,10 +124,10 @@ async function pushQueue<Value extends RecordValue>(
     .filter(record => !context.recordRetries.isWaiting(record.value.id));
   const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(dueRecords.length / MAX_BATCH_COUNT));
 
-  for (let startIndex = 0; startIndex < dueRecords.length; startIndex += batchSize) {
+  for (const batch of splitIntoBatches(dueRecords, batchSize)) {
     const outcomes: Outcome<Value>[] = [];
     try {
-      for (const record of dueRecords.slice(startIndex, startIndex + batchSize)) {
+      for (const record of batch) {
         const isCurrent = queue.collection.table.entries.get(record.value.id) === record;
         const outcome = isCurrent ? await sendRecord(context, queue, record) : null;
         if (outcome) {

@@ -21,7 +21,7 @@ export interface RecordCollection<Value extends RecordValue> {
   removeRecords(transaction: Transaction, ids: string[]): string[];
 }
 
-export interface RecordCollections {
+interface RecordCollections {
   profile: RecordCollection<Profile>;
   property: RecordCollection<Property>;
   mortgage: RecordCollection<Mortgage>;

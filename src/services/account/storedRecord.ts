@@ -6,7 +6,7 @@ export interface RecordValue {
   updatedAt: IsoTimestamp;
 }
 
-export interface SyncedRecord<Value> {
+interface SyncedRecord<Value> {
   syncStatus: 'synced';
   value: Value;
 }

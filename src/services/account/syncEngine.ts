@@ -7,7 +7,7 @@ import type {SyncContext} from './syncContext';
 import {listValues} from './tables';
 import type {AccountState} from './types';
 
-// A record's limit exceeds a cycle's, so a record that keeps interrupting the push gets overtaken.
+// A record's maximum delay exceeds a cycle's, so one that keeps failing cannot block the queue.
 const MAX_RECORD_DELAY_MS = 5 * 60_000;
 const MAX_CYCLE_DELAY_MS = 60_000;
 

@@ -19,6 +19,14 @@ export interface Table<Value> {
   /** Part of each entry's storage key. */
   name: string;
   entries: Map<string, Value>;
+  /** Checks the outline of stored data, not its fields. */
+  isValidData(data: unknown): boolean;
+}
+
+/** A stored entry that could not be parsed, kept verbatim. */
+export interface UnreadableEntry {
+  key: string;
+  text: string;
 }
 
 export interface Tables {
@@ -34,25 +42,38 @@ export interface Tables {
   lastPull: Table<{completedAt: IsoTimestamp; clockOffsetMs: number}>;
   /** By request path. `null` once the local copy may differ from that response. */
   etags: Table<string | null>;
+  unreadableEntries: Table<UnreadableEntry>;
 }
 
-function createTable<Value>(name: keyof Tables): Table<Value> {
-  return {name, entries: new Map()};
+function isObject(data: unknown): data is Record<string, unknown> {
+  return typeof data === 'object' && data !== null;
+}
+
+function hasValue(data: unknown): boolean {
+  return isObject(data) && isObject(data.value);
+}
+
+function createTable<Value>(
+  name: keyof Tables,
+  isValidData: Table<Value>['isValidData'] = isObject,
+): Table<Value> {
+  return {name, entries: new Map(), isValidData};
 }
 
 export function createTables(): Tables {
   return {
-    profile: createTable('profile'),
-    properties: createTable('properties'),
-    mortgages: createTable('mortgages'),
+    profile: createTable('profile', hasValue),
+    properties: createTable('properties', hasValue),
+    mortgages: createTable('mortgages', hasValue),
     valuations: createTable('valuations'),
     priceIndexSeries: createTable('priceIndexSeries'),
     rateTables: createTable('rateTables'),
     stockSeries: createTable('stockSeries'),
-    subscription: createTable('subscription'),
+    subscription: createTable('subscription', hasValue),
     preferences: createTable('preferences'),
     lastPull: createTable('lastPull'),
-    etags: createTable('etags'),
+    etags: createTable('etags', data => data === null || typeof data === 'string'),
+    unreadableEntries: createTable('unreadableEntries'),
   };
 }
 

@@ -14,7 +14,7 @@ import type {
   Subscription,
 } from '../../domain/types';
 import type {ProblemCode} from '../api/ApiError';
-import type {Receipt} from '../interfaces';
+import type {ExportedFile, Receipt} from '../interfaces';
 
 export type {ProblemCode};
 
@@ -56,7 +56,7 @@ export interface AccountState {
   stockSeries: StockSeries[];
   preferences: Preferences;
   unsyncedChanges: UnsyncedChange[];
-  /** `null` until the first complete pull. */
+  /** `null` until the first complete pull, and again after an entry was found unreadable. */
   lastPulledAt: IsoTimestamp | null;
   isSyncing: boolean;
   /** `offline`: no network, or a request timed out. `serverError`: the last pull was answered with an error. */
@@ -79,6 +79,8 @@ export interface AccountActions {
   updatePreferences(preferences: Partial<Preferences>): Promise<void>;
   /** Reverts a refused edit to the server's version, or removes a record that the server never stored. */
   discardChange(change: UnsyncedChange): Promise<void>;
+  /** Returns all of the user's data on this device as a JSON file. */
+  createExport(): ExportedFile;
   /** Pushes pending changes, then pulls. Never rejects; `connection` reports the outcome. */
   synchronise(): Promise<void>;
   /** Stores the confirmed subscription. Rejects with `ApiError`. */

@@ -1,4 +1,4 @@
-import {removeLocalStore} from '../account/localStore';
+import {removeEntries} from '../account/storedEntries';
 import type {Services, SessionTokens} from '../interfaces';
 
 /**
@@ -40,7 +40,7 @@ export async function clearDeviceSession(
   {keepData}: {keepData: boolean},
 ): Promise<void> {
   if (!keepData) {
-    await removeLocalStore(keyValueStorage, userId);
+    await removeEntries(keyValueStorage, userId);
   }
   await keyValueStorage.removeMany([SIGNED_IN_USER_KEY]);
   await tokenStorage.clearTokens();

@@ -14,7 +14,7 @@ import type {PlatformCredential, Services, SessionTokens} from '../interfaces';
 import {clearDeviceSession, readDeviceSession, writeDeviceSession} from './deviceSession';
 
 export type SessionStatus = 'restoring' | 'signedOut' | 'signedIn' | 'storageError';
-export type SessionNotice = SyncNotice | {type: SessionEndReason};
+export type SessionNotice = SyncNotice | {type: SessionEndReason | 'entriesUnreadable'};
 
 export interface SessionState {
   status: SessionStatus;
@@ -25,6 +25,8 @@ export interface SessionState {
 /** A failed request rejects with `ApiError`. Unusable device storage sets `status` to `storageError`. */
 export interface SessionActions {
   retryRestore(): Promise<void>;
+  /** Returns to sign-in and keeps all stored data. Recovers from tokens that cannot be read. */
+  discardTokens(): Promise<void>;
   signUp(email: string, password: string): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   signInWithPlatform(credential: PlatformCredential): Promise<void>;
@@ -78,7 +80,9 @@ export function createSession(
   }
 
   async function openUser(tokens: SessionTokens): Promise<SessionStatus> {
-    const store = await openLocalStore(services.keyValueStorage, tokens.userId);
+    const store = await openLocalStore(services.keyValueStorage, tokens.userId, () =>
+      onNotice({type: 'entriesUnreadable'}),
+    );
     const client = createAuthenticatedClient({
       httpClient,
       tokenStorage: services.tokenStorage,
@@ -160,6 +164,12 @@ export function createSession(
           await closeCurrentUser();
           const tokens = await readDeviceSession(services);
           return tokens === null ? 'signedOut' : openUser(tokens);
+        }),
+      discardTokens: () =>
+        runTransition(async () => {
+          await closeCurrentUser();
+          await services.tokenStorage.clearTokens();
+          return 'signedOut';
         }),
       signUp: (email, password) => startSession('/auth/signup', {email, password}),
       signIn: (email, password) => startSession('/auth/login', {email, password}),

@@ -6,7 +6,9 @@ import {SEND_RESET_CODE_TASK, sendResetCode} from './passwordReset.js';
 const DELETE_EXPIRED_TOKENS_TASK = 'deleteExpiredTokens';
 const resetPayloadSchema = z.object({userId: z.uuid().nullable()});
 
-export const authCronItems: CronItem[] = [{task: DELETE_EXPIRED_TOKENS_TASK, match: '30 3 * * *'}];
+export const AUTH_CRON_ITEMS: CronItem[] = [
+  {task: DELETE_EXPIRED_TOKENS_TASK, match: '30 3 * * *'},
+];
 
 export function createAuthTasks(dependencies: Dependencies): TaskList {
   const {database, clock} = dependencies;

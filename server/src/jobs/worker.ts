@@ -49,6 +49,18 @@ async function unlockTimedOutJobs(pool: pg.Pool, jobTimeoutMs: number): Promise<
   );
 }
 
+/** A named queue unlocks just after its job completes, when the worker has already gone idle. */
+function wakeWorkersAfterQueueUnlock({events}: Runner): void {
+  // `nudge` throws once the pool has begun to stop.
+  let isStopping = false;
+  events.once('pool:gracefulShutdown', () => (isStopping = true));
+  events.on('job:complete', ({worker, job}) => {
+    if (job.job_queue_id !== null) {
+      setTimeout(() => isStopping || worker.workerPool.nudge(1), QUEUE_UNLOCK_DELAY_MS).unref();
+    }
+  });
+}
+
 /** Runs jobs on a pool of its own. Resolves to a function that finishes running jobs and stops. */
 export async function startWorker(options: WorkerOptions): Promise<() => Promise<void>> {
   const {databaseUrl, logger, tasks, cronItems, jobTimeoutMs} = options;
@@ -62,12 +74,7 @@ export async function startWorker(options: WorkerOptions): Promise<() => Promise
       pollInterval: POLL_INTERVAL_MS,
       parsedCronItems: parseCronItems(cronItems),
     });
-    // A named queue unlocks just after its job completes, when the worker has already gone idle.
-    newRunner.events.on('job:complete', ({worker, job}) => {
-      if (job.job_queue_id !== null) {
-        setTimeout(() => worker.workerPool.nudge(1), QUEUE_UNLOCK_DELAY_MS).unref();
-      }
-    });
+    wakeWorkersAfterQueueUnlock(newRunner);
     newRunner.events.once('pool:fatalError', () => {
       runner = undefined;
       newRunner.stop().catch((error: unknown) => logger.warn({err: error}, 'Runner stop failed'));

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import pRetry from 'p-retry';
 import supertest from 'supertest';
-import {expect, it, onTestFinished} from 'vitest';
+import {expect, it, onTestFailed, onTestFinished} from 'vitest';
 import {systemClock} from '../../src/clock.js';
 import type {Property} from '../../src/properties/endpoints.js';
 import type {MarketValuation} from '../../src/valuations/endpoints.js';
@@ -29,6 +29,7 @@ async function startCluster() {
   const sharedId = await createProperty(user, {updatedAt: new Date(FIRST_EDIT_TIME).toISOString()});
   await waitUntil(() => expect(first.getOutput()).toContain('Stalled'));
   const second = spawnServer('test/faults/replica.ts', {DATABASE_URL: databaseUrl});
+  onTestFailed(() => console.error(`Output of the second replica: ${second.getOutput()}`));
   const urls = await Promise.all([waitForUrl(first), waitForUrl(second)]);
   return {api, user, sharedId, first, urls};
 }
@@ -37,9 +38,10 @@ async function startCluster() {
 function createClient(urls: [string, string], user: TestUser) {
   let requestCount = 0;
   function send(createRequest: (agent: supertest.Agent) => supertest.Test) {
+    const requestNumber = requestCount++;
     return pRetry(
-      () =>
-        createRequest(supertest(requestCount++ % 2 === 0 ? urls[0] : urls[1]))
+      attemptNumber =>
+        createRequest(supertest((requestNumber + attemptNumber) % 2 === 0 ? urls[0] : urls[1]))
           .auth(user.accessToken, {type: 'bearer'})
           .timeout(10_000)
           .expect(({status}) => expect(status).not.toBe(503)),

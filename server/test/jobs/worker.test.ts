@@ -1,3 +1,5 @@
+import {EventEmitter, once} from 'node:events';
+import {setTimeout} from 'node:timers/promises';
 import type {Task} from 'graphile-worker';
 import {sql} from 'kysely';
 import {afterAll, beforeEach, expect, it, onTestFinished, vi} from 'vitest';
@@ -13,11 +15,15 @@ beforeEach(async () => {
   await sql`delete from graphile_worker._private_jobs`.execute(database);
 });
 
+const WORKER_OPTIONS = {
+  databaseUrl,
+  logger: createLogger('silent'),
+  cronItems: [],
+  jobTimeoutMs: 500,
+};
+
 async function runWorker(task: Task): Promise<void> {
-  const logger = createLogger('silent');
-  onTestFinished(
-    await startWorker({databaseUrl, logger, tasks: {task}, cronItems: [], jobTimeoutMs: 500}),
-  );
+  onTestFinished(await startWorker({...WORKER_OPTIONS, tasks: {task}}));
 }
 
 async function countJobs(): Promise<number> {
@@ -81,4 +87,25 @@ it('recovers from a lost connection while a job completes', async () => {
 
   await waitUntil(async () => expect(await countJobs()).toBe(0));
   expect(task).toHaveBeenCalledTimes(2);
+});
+
+it('finishes running jobs when it stops, including one of a named queue', async () => {
+  const jobGates = new EventEmitter();
+  const stopWorker = await startWorker({
+    ...WORKER_OPTIONS,
+    jobTimeoutMs: 60_000,
+    tasks: {
+      short: async () => void (await once(jobGates, 'open')),
+      long: () => once(jobGates, 'open').then(() => setTimeout(200)),
+    },
+  });
+  await enqueueJob(database, 'short', {}, {queueName: 'queue'});
+  await enqueueJob(database, 'long', {});
+  await waitUntil(() => expect(jobGates.listenerCount('open')).toBe(2));
+
+  const stopped = stopWorker();
+  jobGates.emit('open');
+  await stopped;
+
+  expect(await countJobs()).toBe(0);
 });

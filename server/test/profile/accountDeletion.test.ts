@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {enqueueJob} from '../../src/jobs/enqueueJob.js';
 import {getProfile, PASSWORD, refreshSession, signUp} from '../support/accounts.js';
 import {createMortgage, createProperty, listIds, putProperty} from '../support/records.js';
 import {createTestApi, TEST_START_TIME} from '../support/testApi.js';
@@ -59,6 +60,23 @@ it('completes pending jobs without an effect', async () => {
   await api.runJobs();
 
   expect(await findTablesContaining([user.userId, propertyId])).toEqual([]);
+});
+
+it("removes the user's permanently failed jobs in the daily cleanup", async () => {
+  const {userId, accessToken} = await api.createUser();
+  await enqueueJob(
+    api.database,
+    'refreshSubscription',
+    {userId, platform: 'invalid'},
+    {maxAttempts: 1},
+  );
+  await api.runJobs();
+  await deleteAccount(accessToken);
+
+  await enqueueJob(api.database, 'deleteFailedJobs', {});
+  await api.runJobs();
+
+  expect(await findTablesContaining([userId])).toEqual([]);
 });
 
 it('works without a plan', async () => {

@@ -1,12 +1,10 @@
 import {
   calculateAnnualInterest,
   calculateBalance,
-  calculateErc,
   calculateFixEndPaymentChange,
   calculateMonthlyPayment,
   calculateMortgagePosition,
   getEffectiveRatePct,
-  getErcPct,
   getFixStatus,
   isTermOverdue,
 } from '../../src/domain/mortgage';
@@ -76,28 +74,23 @@ describe('calculateBalance', () => {
     expect(calculateBalance(mortgage, '2027-03-10')).toBeCloseTo(1004.98, 2);
   });
 
+  it.each([
+    ['2028-02-29', 2_000],
+    ['2028-03-01', 1_000],
+  ])('takes an instalment of the 31st on 1 March, so that %s has %d', (date, expected) => {
+    const mortgage = buildMortgage({
+      repayment: true,
+      balance: 2_000,
+      balanceDate: '2028-01-31',
+      ratePct: 0,
+      termEnd: '2028-03-31',
+    });
+
+    expect(calculateBalance(mortgage, date)).toBe(expected);
+  });
+
   it('keeps an interest-only balance after termEnd', () => {
     expect(calculateBalance(buildMortgage({termEnd: '2030-01-01'}), '2031-01-01')).toBe(150_000);
-  });
-});
-
-describe('getErcPct', () => {
-  const mortgage = buildMortgage({fixEnd: '2029-06-30', ercPctByYear: [3, 2, 1]});
-
-  it.each([
-    ['2024-01-01', 3],
-    ['2027-06-30', 3],
-    ['2027-07-01', 2],
-    ['2028-06-30', 2],
-    ['2028-07-01', 1],
-    ['2029-06-30', 1],
-    ['2029-07-01', 0],
-  ])('on %s is %d%%', (date, expected) => {
-    expect(getErcPct(mortgage, date)).toBe(expected);
-  });
-
-  it('is charged on the balance', () => {
-    expect(calculateErc(mortgage, '2029-01-01')).toBe(1_500);
   });
 });
 

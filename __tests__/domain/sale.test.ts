@@ -46,7 +46,10 @@ describe('calculateSale', () => {
       redemption: -150_000,
       capitalGainsTax: -16_080,
     });
-    expect(result.netCash).toBe(75_420);
+  });
+
+  it('returns the price less the deductions as netCash', () => {
+    expect(calculateScenario({mortgages: [STEPPED_ERC]}).netCash).toBe(75_420);
   });
 
   it("counts the portfolio's rental profit towards the basic band", () => {

@@ -1,4 +1,5 @@
-import {calculateAnnualInterest, calculateErc} from './mortgage';
+import {calculateErc} from './erc';
+import {calculateAnnualInterest} from './mortgage';
 import {calculateRatio, type Holding} from './portfolio';
 import {roundToPounds, sumBy} from './rounding';
 import {calculateCapitalGainsTax} from './tax/capitalGainsTax';

@@ -1,4 +1,4 @@
-import {countDaysBetween, countStartedMonths, countWholeMonths, MONTHS_PER_YEAR} from './dates';
+import {countDaysBetween, countStartedMonths, MONTHS_PER_YEAR} from './dates';
 import type {IsoDate, Mortgage, MortgageFields} from './types';
 
 export const REMORTGAGE_WINDOW_DAYS = 180;
@@ -124,21 +124,6 @@ export function calculateMortgagePosition(mortgage: Mortgage, date: IsoDate): Mo
     monthlyPayment: calculateMonthlyPayment(balance, ratePct, instalmentCount),
     monthlyInterest: calculateMonthlyInterest(balance, ratePct),
   };
-}
-
-/** The last entry of `ercPctByYear` ends on `fixEnd`; the first also covers any earlier date. */
-export function getErcPct(mortgage: MortgageFields, date: IsoDate): number {
-  const {ercPctByYear, fixEnd} = mortgage;
-  if (fixEnd === null || date > fixEnd) {
-    return 0;
-  }
-  const yearsBeforeFixEnd = Math.floor(countWholeMonths(date, fixEnd) / MONTHS_PER_YEAR);
-  return ercPctByYear[Math.max(0, ercPctByYear.length - 1 - yearsBeforeFixEnd)] ?? 0;
-}
-
-/** Returns the early repayment charge for redeeming the mortgage on `date`. */
-export function calculateErc(mortgage: MortgageFields, date: IsoDate): number {
-  return (calculateBalance(mortgage, date) * getErcPct(mortgage, date)) / 100;
 }
 
 export function getFixStatus({mortgage, balance}: MortgagePosition, today: IsoDate): FixStatus {

@@ -1,6 +1,6 @@
 import {countDaysBetween, MONTHS_PER_YEAR} from './dates';
+import {calculateErc} from './erc';
 import {
-  calculateErc,
   calculateFixEndPaymentChange,
   getFixStatus,
   type FixStatus,

@@ -33,3 +33,9 @@ export function roundLineItems(amounts: readonly number[]): number[] {
   }
   return lines.map(line => line.rounded);
 }
+
+/** Rounds each line's `amount` to whole pounds that add up to the rounded total. */
+export function roundLines<Line extends {amount: number}>(lines: Line[]): Line[] {
+  const amounts = roundLineItems(lines.map(line => line.amount));
+  return lines.map((line, index) => ({...line, amount: amounts[index] ?? 0}));
+}

@@ -1,8 +1,8 @@
-import {addDaysToDate, addMonthsToDate, MONTHS_PER_YEAR} from './dates';
-import {calculateBalance, calculateErc, getErcPct} from './mortgage';
+import {addDaysToDate} from './dates';
+import {calculateErc, findErcReduction, getSharedErcPct, type ErcReduction} from './erc';
+import {calculateBalance} from './mortgage';
 import {applyShare, type Holding} from './portfolio';
-import {roundToPounds, sumBy} from './rounding';
-import {roundLines} from './saleTaxWorking';
+import {roundLines, roundToPounds, sumBy} from './rounding';
 import {applyRate} from './tax/bands';
 import {calculateCapitalGainsTax, type CapitalGainsTaxResult} from './tax/capitalGainsTax';
 import {calculateCompanyGainTax, type CompanyGainResult} from './tax/companyTax';
@@ -12,7 +12,7 @@ import {
   type RentalPools,
 } from './tax/portfolioTax';
 import type {Disposal, Taxpayer} from './tax/types';
-import type {IsoDate, Mortgage, RateTable} from './types';
+import type {IsoDate, RateTable} from './types';
 
 /** Amounts for the whole property, as the user enters them. */
 export interface SaleTerms {
@@ -41,13 +41,6 @@ export interface SaleLine {
   name: 'salePrice' | 'agentFee' | 'legalCosts' | 'erc' | 'redemption' | 'capitalGainsTax';
   /** Signed whole pounds. */
   amount: number;
-}
-
-export interface ErcReduction {
-  /** The last day of the current charge. */
-  lastDate: IsoDate;
-  /** Whole pounds, on the day after `lastDate`. */
-  reducedErc: number;
 }
 
 /** Every amount is the user's share. */
@@ -82,40 +75,6 @@ function calculateSaleTax(disposal: Disposal, saleDate: IsoDate, context: SaleCo
   };
 }
 
-function getSharedErcPct(mortgages: Mortgage[], date: IsoDate): number | null {
-  const [ratePct = 0, ...otherRatesPct] = mortgages.map(mortgage => getErcPct(mortgage, date));
-  return ratePct > 0 && otherRatesPct.every(other => other === ratePct) ? ratePct : null;
-}
-
-/** Lists the last day of each year of the mortgage's charge schedule. */
-function listErcYearEnds({fixEnd, ercPctByYear}: Mortgage): IsoDate[] {
-  return fixEnd === null
-    ? []
-    : ercPctByYear.map((_, yearIndex) => addMonthsToDate(fixEnd, -yearIndex * MONTHS_PER_YEAR));
-}
-
-/** Finds the first step down in the charge from `saleDate`. Amortisation alone is not a step. */
-function findErcReduction(mortgages: Mortgage[], saleDate: IsoDate): ErcReduction | null {
-  const calculateErcAtRatesOf = (date: IsoDate): number =>
-    roundToPounds(
-      sumBy(mortgages, mortgage =>
-        applyRate(calculateBalance(mortgage, saleDate), getErcPct(mortgage, date)),
-      ),
-    );
-  const currentErc = calculateErcAtRatesOf(saleDate);
-  const lastDate = mortgages
-    .flatMap(listErcYearEnds)
-    .filter(yearEnd => yearEnd >= saleDate)
-    .sort()
-    .find(yearEnd => calculateErcAtRatesOf(addDaysToDate(yearEnd, 1)) < currentErc);
-  if (lastDate === undefined) {
-    return null;
-  }
-  const nextDate = addDaysToDate(lastDate, 1);
-  const reducedErc = sumBy(mortgages, mortgage => calculateErc(mortgage, nextDate));
-  return {lastDate, reducedErc: roundToPounds(reducedErc)};
-}
-
 export function calculateSale(terms: SaleTerms, context: SaleContext): SaleResult {
   const {saleDate} = terms;
   const {property, positions} = context.ownedHolding;
@@ -138,7 +97,10 @@ export function calculateSale(terms: SaleTerms, context: SaleContext): SaleResul
     {name: 'agentFee', amount: -agentFee},
     {name: 'legalCosts', amount: -legalCosts},
     {name: 'erc', amount: -sumBy(mortgages, mortgage => calculateErc(mortgage, saleDate))},
-    {name: 'redemption', amount: -sumBy(mortgages, loan => calculateBalance(loan, saleDate))},
+    {
+      name: 'redemption',
+      amount: -sumBy(mortgages, mortgage => calculateBalance(mortgage, saleDate)),
+    },
   ]);
   if (tax.kind === 'capitalGainsTax') {
     // Rounded on its own, so that it equals the total of the tax working.

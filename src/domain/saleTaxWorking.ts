@@ -1,4 +1,4 @@
-import {roundLineItems} from './rounding';
+import {roundLineItems, roundLines} from './rounding';
 import {applyRate} from './tax/bands';
 import type {CapitalGainsTaxResult} from './tax/capitalGainsTax';
 import type {Disposal} from './tax/types';
@@ -14,12 +14,6 @@ export interface RateLine {
   gain: number;
   ratePct: number;
   amount: number;
-}
-
-/** Rounds each line's `amount` to whole pounds that add up to the rounded total. */
-export function roundLines<Line extends {amount: number}>(lines: Line[]): Line[] {
-  const amounts = roundLineItems(lines.map(line => line.amount));
-  return lines.map((line, index) => ({...line, amount: amounts[index] ?? 0}));
 }
 
 /** Lists the non-zero signed amounts that add up to the rounded gain. */

@@ -2,6 +2,7 @@ import {
   calculatePortfolioTax,
   calculateRentalPools,
   compareStructures,
+  getPortfolioTaxBand,
   getTaxpayer,
 } from '../../../src/domain/tax/portfolioTax';
 import {listRateChanges} from '../../../src/domain/tax/rateChanges';
@@ -85,6 +86,18 @@ describe('calculatePortfolioTax', () => {
     });
 
     expect(lines).toMatchObject({corporationTax: -25_000, marginalRelief: 2_250});
+  });
+});
+
+describe('getPortfolioTaxBand', () => {
+  it.each([
+    ['no properties', {personal: NO_RENTAL, company: NO_RENTAL}, 'basic'],
+    ['rental profit', {personal: RENTAL, company: NO_RENTAL}, 'higher'],
+    ['a company dividend', {personal: NO_RENTAL, company: RENTAL}, 'higher'],
+  ])('adds %s to an income of £45,000', (_description, pools, expected) => {
+    const taxpayer = {otherIncome: 45_000};
+
+    expect(getPortfolioTaxBand({pools, taxpayer, rateTable: RATES_2026})).toBe(expected);
   });
 });
 

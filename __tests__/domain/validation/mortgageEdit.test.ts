@@ -1,5 +1,4 @@
-import {getErcPct} from '../../../src/domain/mortgage';
-import {getErcPeriod, resolveBalance} from '../../../src/domain/validation/mortgageEdit';
+import {resolveBalance} from '../../../src/domain/validation/mortgageEdit';
 import {buildMortgage, TODAY} from '../../../test/builders';
 
 describe('resolveBalance', () => {
@@ -43,24 +42,4 @@ describe('resolveBalance', () => {
       balanceDate: TODAY,
     });
   });
-});
-
-describe('getErcPeriod', () => {
-  it('counts the years back from fixEnd', () => {
-    expect([0, 1, 2].map(index => getErcPeriod('2029-06-30', index, 3))).toEqual([
-      {start: null, end: '2027-06-30'},
-      {start: '2027-07-01', end: '2028-06-30'},
-      {start: '2028-07-01', end: '2029-06-30'},
-    ]);
-  });
-
-  it.each(['2029-06-30', '2028-02-29', '2029-02-28'])(
-    'returns the dates on which getErcPct charges that year for fixEnd=%s',
-    fixEnd => {
-      const mortgage = buildMortgage({fixEnd, ercPctByYear: [3, 2, 1]});
-      const {start, end} = getErcPeriod(fixEnd, 1, 3);
-
-      expect([getErcPct(mortgage, start ?? ''), getErcPct(mortgage, end)]).toEqual([2, 2]);
-    },
-  );
 });

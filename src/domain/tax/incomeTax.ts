@@ -22,7 +22,7 @@ export interface IncomeTaxResult {
   totalIncomeTax: number;
 }
 
-export function calculatePersonalAllowance(totalIncome: number, rateTable: RateTable): number {
+function calculatePersonalAllowance(totalIncome: number, rateTable: RateTable): number {
   const excessIncome = Math.max(0, totalIncome - rateTable.allowanceTaperThreshold);
   const lostAllowance = applyRate(excessIncome, rateTable.allowanceTaperPct);
   return Math.max(0, Math.ceil(rateTable.personalAllowance - lostAllowance));
@@ -88,15 +88,15 @@ function calculateFlatRateTax(
 }
 
 /**
- * Returns the explicit band, or under `auto` the band that the top of the rental profit reaches.
+ * Returns the explicit band, or under `auto` the band that `otherIncome` reaches.
  * A Scottish band with no namesake counts as the nearest named band below it.
  */
-export function getMarginalTaxBand(inputs: IncomeTaxInputs, rateTable: RateTable): ExplicitTaxBand {
-  const {taxBand = 'auto', taxJurisdiction, otherIncome = 0, taxablePropertyProfit = 0} = inputs;
+export function getMarginalTaxBand(taxpayer: Taxpayer, rateTable: RateTable): ExplicitTaxBand {
+  const {taxBand = 'auto', taxJurisdiction, otherIncome = 0} = taxpayer;
   if (taxBand !== 'auto') {
     return taxBand;
   }
-  const taxableIncome = calculateTaxableIncome(otherIncome + taxablePropertyProfit, rateTable);
+  const taxableIncome = calculateTaxableIncome(otherIncome, rateTable);
   const {propertyBands} = getIncomeBands(taxJurisdiction, rateTable);
   const marginalRatePct =
     propertyBands.find(band => taxableIncome <= (band.upperLimit ?? Infinity))?.ratePct ?? 0;

@@ -1,13 +1,14 @@
 import {MONTHS_PER_YEAR} from '../dates';
 import {calculateAnnualInterest} from '../mortgage';
+import type {Ownership} from '../ownership';
 import type {Holding} from '../portfolio';
 import {roundLineItems, roundToPounds, sumBy} from '../rounding';
-import type {ProfileFields, Property, RateTable} from '../types';
+import type {ProfileFields, RateTable} from '../types';
 import {calculateCompanyTax, type CompanyTaxResult} from './companyTax';
+import {getMarginalTaxBand} from './incomeTax';
 import {calculatePersonalTax, type PersonalTaxResult} from './personalTax';
-import type {RentalAmounts, Taxpayer} from './types';
+import type {ExplicitTaxBand, RentalAmounts, Taxpayer} from './types';
 
-export type Ownership = Property['ownership'];
 export type TaxProfile = Pick<ProfileFields, 'otherIncome' | 'taxBand' | 'isScottishTaxpayer'>;
 
 /** A year's amounts, pooled by who owns the properties. */
@@ -49,7 +50,6 @@ export interface StructureComparison extends Record<Ownership, PortfolioTax> {
   betterOwnership: Ownership | null;
 }
 
-export const OWNERSHIPS: readonly Ownership[] = ['personal', 'company'];
 const EMPTY_POOL = {annualRent: 0, annualCosts: 0, annualInterest: 0};
 
 /** Returns `null` until the user has entered an income or chosen a band. */
@@ -147,6 +147,12 @@ export function calculatePortfolioTax({pools, taxpayer, rateTable}: TaxScenario)
     totalIncome: (taxpayer.otherIncome ?? 0) + personal.taxablePropertyProfit + company.dividend,
     personalTax: personal,
   };
+}
+
+/** Returns the band that the taxpayer's income reaches with the rental profit and dividends. */
+export function getPortfolioTaxBand(scenario: TaxScenario): ExplicitTaxBand {
+  const {totalIncome} = calculatePortfolioTax(scenario);
+  return getMarginalTaxBand({...scenario.taxpayer, otherIncome: totalIncome}, scenario.rateTable);
 }
 
 /** Compares owning the whole portfolio personally with owning all of it through one company. */

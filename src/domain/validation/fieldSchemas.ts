@@ -16,6 +16,7 @@ export const fieldErrorCodeSchema = z.enum([
   'floorAreaOutOfRange',
   'shareOutOfRange',
   'rateOutOfRange',
+  'targetLtvOutOfRange',
   'ercOutOfRange',
   'ercTooManyYears',
   'dateInvalid',

@@ -1,4 +1,3 @@
-import {addDaysToDate, addMonthsToDate, MONTHS_PER_YEAR} from '../dates';
 import {calculateBalance} from '../mortgage';
 import {roundToPence} from '../rounding';
 import type {IsoDate, MortgageFields} from '../types';
@@ -33,20 +32,4 @@ export function resolveBalance(
   return isUnchanged
     ? {balance: savedMortgage.balance, balanceDate: savedMortgage.balanceDate}
     : {balance: terms.balance, balanceDate: today};
-}
-
-export interface ErcPeriod {
-  /** `null` for the first period, which also covers any earlier date. */
-  start: IsoDate | null;
-  end: IsoDate;
-}
-
-/** Returns the dates that the entry at `yearIndex` of a `yearCount`-year ERC schedule covers. */
-export function getErcPeriod(fixEnd: IsoDate, yearIndex: number, yearCount: number): ErcPeriod {
-  const getEnd = (index: number): IsoDate =>
-    addMonthsToDate(fixEnd, (index + 1 - yearCount) * MONTHS_PER_YEAR);
-  return {
-    start: yearIndex === 0 ? null : addDaysToDate(getEnd(yearIndex - 1), 1),
-    end: getEnd(yearIndex),
-  };
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../../services/generated/limits';
+import {OWNERSHIPS} from '../ownership';
 import type {IsoDate, PropertyFields} from '../types';
 import {
   allowEmpty,
@@ -14,7 +15,6 @@ import {
 } from './fieldSchemas';
 
 export const PROPERTY_TYPES = ['flat', 'terraced', 'semi', 'detached'] as const;
-export const OWNERSHIPS = ['personal', 'company'] as const;
 
 /** A property as text, from the form or from a spreadsheet row. */
 export type PropertyValues = Record<keyof PropertyFields, string>;

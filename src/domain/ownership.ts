@@ -1,0 +1,3 @@
+export const OWNERSHIPS = ['personal', 'company'] as const;
+
+export type Ownership = (typeof OWNERSHIPS)[number];

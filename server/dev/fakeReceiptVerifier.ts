@@ -8,8 +8,10 @@ const paidTierSchema = tierSchema.exclude(['none']);
 /** Grants the tier in a token of the form `fake:<tier>:<id>` for 30 days, and refuses any other. */
 export function createFakeReceiptVerifier(): ReceiptVerifier {
   return {
-    async verifyReceipt({storeToken}, now) {
-      const tier = paidTierSchema.safeParse(/^fake:(\w+):[ -~]+$/.exec(storeToken)?.[1]).data;
+    authenticateReceipt: async receipt => receipt,
+
+    async fetchSubscription({storeToken}, now) {
+      const tier = paidTierSchema.safeParse(/^fake:(\w+):[ -~]{1,100}$/.exec(storeToken)?.[1]).data;
       if (tier === undefined) {
         return null;
       }

@@ -1,5 +1,6 @@
 import type {Database} from '../src/database/database.js';
-import type {Receipt, Tier} from '../src/subscription/endpoints.js';
+import type {Tier} from '../src/subscription/endpoints.js';
+import type {SubscriptionKey} from '../src/subscription/receiptVerifier.js';
 import {saveSubscription} from '../src/subscription/saveSubscription.js';
 import {createFakeReceiptVerifier} from './fakeReceiptVerifier.js';
 
@@ -11,9 +12,9 @@ export async function grantTier(
   now: Date,
 ): Promise<void> {
   await database.deleteFrom('subscriptions').where('userId', '=', userId).execute();
-  const receipt: Receipt = {platform: 'ios', storeToken: `fake:${tier}:${userId}`};
-  const subscription = await createFakeReceiptVerifier().verifyReceipt(receipt, now);
+  const key: SubscriptionKey = {platform: 'ios', storeToken: `fake:${tier}:${userId}`};
+  const subscription = await createFakeReceiptVerifier().fetchSubscription(key, now);
   if (subscription !== null) {
-    await saveSubscription(database, {userId, receipt, subscription, checkedAt: now});
+    await saveSubscription(database, {userId, key, subscription, checkedAt: now});
   }
 }

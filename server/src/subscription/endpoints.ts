@@ -12,8 +12,14 @@ export const subscriptionSchema = z
   })
   .meta({id: 'Subscription', description: '`tier` is the tier that the subscription grants now'});
 
+/** A signed App Store transaction includes its certificate chain, which takes several kilobytes. */
+const MAX_STORE_TOKEN_LENGTH = 16_000;
+
 export const receiptSchema = z
-  .object({platform: z.enum(['ios', 'android']), storeToken: z.string().min(1).max(2000)})
+  .object({
+    platform: z.enum(['ios', 'android']),
+    storeToken: z.string().min(1).max(MAX_STORE_TOKEN_LENGTH),
+  })
   .meta({id: 'Receipt'});
 
 export type Tier = z.infer<typeof tierSchema>;

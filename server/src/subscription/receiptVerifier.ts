@@ -11,10 +11,19 @@ export interface StoreSubscription {
   expiresAt: Date;
 }
 
+/** Identifies a subscription in its store. */
+export interface SubscriptionKey {
+  platform: Receipt['platform'];
+  /** Google's purchase token, or `<environment>:<original transaction id>` for the App Store. */
+  storeToken: string;
+}
+
 export interface ReceiptVerifier {
+  /** Resolves to `null` if `receipt` does not prove possession of a purchase. */
+  authenticateReceipt(receipt: Receipt): Promise<SubscriptionKey | null>;
   /**
-   * Resolves to `null` only if the store states that `receipt` is not a subscription to this app.
+   * Resolves to `null` only if the store states that `key` is not a subscription to this app.
    * Rejects on any other failure, such as a timeout, invalid credentials or an unexpected response.
    */
-  verifyReceipt(receipt: Receipt, now: Date): Promise<StoreSubscription | null>;
+  fetchSubscription(key: SubscriptionKey, now: Date): Promise<StoreSubscription | null>;
 }

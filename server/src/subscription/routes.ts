@@ -8,7 +8,7 @@ import {saveSubscription} from './saveSubscription.js';
 
 export function createSubscriptionRoutes(dependencies: Dependencies): Route[] {
   const {database, clock, receiptVerifier} = dependencies;
-  // Each verification spends store quota, and Apple's transaction ids can be enumerated.
+  // Each verification spends store quota.
   const rateLimiter = createRateLimiter(dependencies, 'receiptPerUser');
 
   return [
@@ -18,9 +18,13 @@ export function createSubscriptionRoutes(dependencies: Dependencies): Route[] {
 
     defineRoute(subscriptionEndpoints.verifySubscription, async ({userId, body: receipt}) => {
       await rateLimiter.consume(userId);
+      const key = await receiptVerifier.authenticateReceipt(receipt);
+      if (key === null) {
+        throw new ProblemError('receipt_rejected', 'The store did not issue storeToken');
+      }
       const checkedAt = clock();
       const subscription = await receiptVerifier
-        .verifyReceipt(receipt, checkedAt)
+        .fetchSubscription(key, checkedAt)
         .catch((cause: unknown) => {
           const detail = `The store is unavailable: platform=${receipt.platform}`;
           throw new ProblemError('service_unavailable', detail, {cause});
@@ -28,7 +32,7 @@ export function createSubscriptionRoutes(dependencies: Dependencies): Route[] {
       if (subscription === null) {
         throw new ProblemError('receipt_rejected', 'The store has no subscription for storeToken');
       }
-      await saveSubscription(database, {userId, receipt, subscription, checkedAt});
+      await saveSubscription(database, {userId, key, subscription, checkedAt});
       return getSubscription(database, userId, clock());
     }),
   ];

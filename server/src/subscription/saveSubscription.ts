@@ -3,23 +3,50 @@ import type {Database} from '../database/database.js';
 import {ProblemError} from '../http/ProblemError.js';
 import {lockUser} from '../profile/lockUser.js';
 import {getNextCheckTime} from './checkSchedule.js';
-import type {Receipt} from './endpoints.js';
 import {isTierGranted} from './grantedTier.js';
-import type {StoreSubscription} from './receiptVerifier.js';
+import type {StoreSubscription, SubscriptionKey} from './receiptVerifier.js';
 import type {StoreTokenClaimRow, SubscriptionRow} from './tables.js';
 
-/** The store's response for `receipt`, to a request that started at `checkedAt`. */
+/** The store's response for `key`, to a request that started at `checkedAt`. */
 export interface VerifiedReceipt {
   userId: string;
-  receipt: Receipt;
+  key: SubscriptionKey;
   subscription: StoreSubscription;
   checkedAt: Date;
 }
 
-function toRow({userId, receipt, subscription, checkedAt}: VerifiedReceipt): SubscriptionRow {
+function toRow({userId, key, subscription, checkedAt}: VerifiedReceipt): SubscriptionRow {
   const {tier, status, expiresAt} = subscription;
   const nextCheckAt = getNextCheckTime(subscription, checkedAt);
-  return {userId, ...receipt, tier, status, expiresAt, checkedAt, nextCheckAt};
+  return {userId, ...key, tier, status, expiresAt, checkedAt, nextCheckAt};
+}
+
+/**
+ * Removes another user's claim to `key` if their subscription has expired. An App Store
+ * resubscription keeps its key, so its buyer could otherwise pay and be refused.
+ */
+async function releaseExpiredClaim(
+  database: Database,
+  key: SubscriptionKey,
+  claimantId: string,
+): Promise<void> {
+  const holderId = database
+    .selectFrom('storeTokenClaims')
+    .select('userId')
+    .where(expression => expression.and(key))
+    .where('userId', '!=', claimantId);
+  const expiredRow = await database
+    .deleteFrom('subscriptions')
+    .where('userId', '=', holderId)
+    .where(expression => expression.and({...key, status: 'expired'}))
+    .returning('userId')
+    .executeTakeFirst();
+  if (expiredRow !== undefined) {
+    await database
+      .deleteFrom('storeTokenClaims')
+      .where(expression => expression.and({...key, userId: expiredRow.userId}))
+      .execute();
+  }
 }
 
 /** Returns the stored claim. Throws `receipt_in_use` if another user holds the token. */
@@ -64,7 +91,7 @@ export async function saveSubscription(
   database: Database,
   verifiedReceipt: VerifiedReceipt,
 ): Promise<void> {
-  const {userId, receipt, subscription, checkedAt} = verifiedReceipt;
+  const {userId, key, subscription, checkedAt} = verifiedReceipt;
   if (!isTierGranted(subscription, checkedAt)) {
     await updateSubscription(database, verifiedReceipt);
     return;
@@ -72,7 +99,8 @@ export async function saveSubscription(
 
   await database.transaction().execute(async transaction => {
     await lockUser(transaction, userId);
-    const claim = await claimStoreToken(transaction, {...receipt, userId, isReplaced: false});
+    await releaseExpiredClaim(transaction, key, userId);
+    const claim = await claimStoreToken(transaction, {...key, userId, isReplaced: false});
     if (claim.isReplaced) {
       return;
     }

@@ -1,11 +1,9 @@
-import type {Receipt, Subscription} from './endpoints.js';
-import type {PaidTier} from './receiptVerifier.js';
+import type {Subscription} from './endpoints.js';
+import type {PaidTier, SubscriptionKey} from './receiptVerifier.js';
 
 /** A user's latest subscription in one store. */
-export interface SubscriptionRow {
+export interface SubscriptionRow extends SubscriptionKey {
   userId: string;
-  platform: Receipt['platform'];
-  storeToken: string;
   tier: PaidTier;
   status: Subscription['status'];
   expiresAt: Date;
@@ -16,9 +14,7 @@ export interface SubscriptionRow {
 }
 
 /** Binds a store token to one user. It outlives a plan change, so an old token stays bound. */
-export interface StoreTokenClaimRow {
-  platform: Receipt['platform'];
-  storeToken: string;
+export interface StoreTokenClaimRow extends SubscriptionKey {
   userId: string;
   isReplaced: boolean;
 }

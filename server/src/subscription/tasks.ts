@@ -8,6 +8,9 @@ import {updateSubscription} from './saveSubscription.js';
 /** The payload omits `storeToken`, so a job that outlives its account holds no purchase data. */
 const refreshPayloadSchema = z.object({userId: z.uuid(), platform: receiptSchema.shape.platform});
 
+/** After the default of 0, so that a backlog from a store outage does not delay valuations. */
+const REFRESH_PRIORITY = 10;
+
 export const subscriptionCronItems: CronItem[] = [
   {task: 'queueSubscriptionRefreshes', match: '*/15 * * * *', options: {maxAttempts: 1}},
 ];
@@ -24,6 +27,7 @@ async function queueSubscriptionRefreshes({database, clock}: Dependencies): Prom
     await enqueueJob(database, 'refreshSubscription', payload, {
       jobKey: `refreshSubscription:${payload.userId}:${payload.platform}`,
       maxAttempts: 3,
+      priority: REFRESH_PRIORITY,
     });
   }
 }
@@ -41,15 +45,15 @@ async function refreshSubscription(
     return;
   }
 
-  const receipt = {platform, storeToken: row.storeToken};
+  const key = {platform, storeToken: row.storeToken};
   const checkedAt = clock();
-  const subscription = (await receiptVerifier.verifyReceipt(receipt, checkedAt)) ?? {
+  const subscription = (await receiptVerifier.fetchSubscription(key, checkedAt)) ?? {
     replacedStoreToken: null,
     tier: row.tier,
     status: 'expired',
     expiresAt: row.expiresAt,
   };
-  await updateSubscription(database, {userId, receipt, subscription, checkedAt});
+  await updateSubscription(database, {userId, key, subscription, checkedAt});
 }
 
 export function createSubscriptionTasks(dependencies: Dependencies): TaskList {

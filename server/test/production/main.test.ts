@@ -3,6 +3,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {expect, it, onTestFinished} from 'vitest';
+import {createTransactionSigner} from '../subscription/transactionSigner.js';
 import {spawnServer} from '../support/serverProcess.js';
 import {createTestDatabaseUrl} from '../support/testDatabase.js';
 
@@ -16,11 +17,13 @@ const ENVIRONMENT = {
   GOOGLE_CLIENT_IDS: 'client-id',
   EPC_API_TOKEN: 'epc-token',
   STOCK_SERIES_SOURCE_NAME: 'Vendor',
+  APP_STORE_APP_ID: '1234567890',
   APP_STORE_ISSUER_ID: 'issuer-id',
   APP_STORE_KEY_ID: 'key-id',
   APP_STORE_PRIVATE_KEY: String(
     generateKeyPairSync('ec', {namedCurve: 'P-256'}).privateKey.export(PEM),
   ),
+  APP_STORE_ROOT_CERTIFICATE: createTransactionSigner().rootCertificate.toString(),
   GOOGLE_PLAY_CLIENT_EMAIL: 'play@quoin.test',
   GOOGLE_PLAY_PRIVATE_KEY: String(
     generateKeyPairSync('rsa', {modulusLength: 2048}).privateKey.export(PEM),

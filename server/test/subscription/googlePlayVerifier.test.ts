@@ -36,16 +36,27 @@ async function startGooglePlay(
     apiUrl: api.url,
     timeoutMs,
   });
-  const verifyToken = (storeToken = 'abc.AO-J1_x', now = NOW) =>
-    verifier.verifyReceipt({platform: 'android', storeToken}, now);
-  return {api, oauth, verifyToken};
+  const fetchSubscription = (storeToken = 'abc.AO-J1_x', now = NOW) =>
+    verifier.fetchSubscription({platform: 'android', storeToken}, now);
+  return {api, oauth, verifier, fetchSubscription};
 }
 
 describe('Google Play request', () => {
-  it('queries the purchase token with the access token', async () => {
-    const {api, verifyToken} = await startGooglePlay(buildPurchaseResponse());
+  it('identifies a subscription by its purchase token', async () => {
+    const {verifier} = await startGooglePlay(buildPurchaseResponse());
 
-    await verifyToken();
+    const key = await verifier.authenticateReceipt({
+      platform: 'android',
+      storeToken: 'abc.AO-J1_x',
+    });
+
+    expect(key).toEqual({platform: 'android', storeToken: 'abc.AO-J1_x'});
+  });
+
+  it('queries the purchase token with the access token', async () => {
+    const {api, fetchSubscription} = await startGooglePlay(buildPurchaseResponse());
+
+    await fetchSubscription();
 
     expect(api.requests).toMatchObject([
       {
@@ -56,26 +67,28 @@ describe('Google Play request', () => {
   });
 
   it('keeps a purchase token within one path segment', async () => {
-    const {api, verifyToken} = await startGooglePlay(buildPurchaseResponse());
+    const {api, fetchSubscription} = await startGooglePlay(buildPurchaseResponse());
 
-    await verifyToken('a/../b?c');
+    await fetchSubscription('a/../b?c');
 
     expect(api.requests[0]?.path).toMatch(/\/tokens\/a%2F\.\.%2Fb%3Fc$/);
   });
 
-  it('refuses a dot segment without a request', async () => {
-    const {api, verifyToken} = await startGooglePlay(buildPurchaseResponse());
+  it.each([
+    ['a dot segment', '..'],
+    ['a token of over 2,000 characters', 'a'.repeat(2001)],
+  ])('refuses %s', async (_description, storeToken) => {
+    const {verifier} = await startGooglePlay(buildPurchaseResponse());
 
-    expect(await verifyToken('..')).toBeNull();
-    expect(api.requests).toEqual([]);
+    expect(await verifier.authenticateReceipt({platform: 'android', storeToken})).toBeNull();
   });
 });
 
 describe('Google access token', () => {
   it("is requested with the service account's signed assertion", async () => {
-    const {oauth, verifyToken} = await startGooglePlay(buildPurchaseResponse());
+    const {oauth, fetchSubscription} = await startGooglePlay(buildPurchaseResponse());
 
-    await verifyToken();
+    await fetchSubscription();
 
     const form = new URLSearchParams(oauth.requests[0]?.body);
     const {payload} = await jwtVerify(form.get('assertion') ?? '', publicKey, {currentDate: NOW});
@@ -93,19 +106,19 @@ describe('Google access token', () => {
     ['2027-01-10T12:50:00Z', 1],
     ['2027-01-10T12:58:00Z', 2],
   ])('with a second verification at %s, is requested %i time(s)', async (time, expectedCount) => {
-    const {oauth, verifyToken} = await startGooglePlay(buildPurchaseResponse());
+    const {oauth, fetchSubscription} = await startGooglePlay(buildPurchaseResponse());
 
-    await verifyToken('first');
-    await verifyToken('second', new Date(time));
+    await fetchSubscription('first');
+    await fetchSubscription('second', new Date(time));
 
     expect(oauth.requests).toHaveLength(expectedCount);
   });
 
   it('is requested again after the API responds with 401', async () => {
-    const {oauth, verifyToken} = await startGooglePlay(buildErrorResponse(401, 'authError'));
+    const {oauth, fetchSubscription} = await startGooglePlay(buildErrorResponse(401, 'authError'));
 
-    await expect(verifyToken()).rejects.toThrow('status=401');
-    await expect(verifyToken()).rejects.toThrow('status=401');
+    await expect(fetchSubscription()).rejects.toThrow('status=401');
+    await expect(fetchSubscription()).rejects.toThrow('status=401');
 
     expect(oauth.requests).toHaveLength(2);
   });
@@ -114,9 +127,9 @@ describe('Google access token', () => {
 describe('Google Play subscription', () => {
   it('takes the tier and expiry from the line item, and reports the linked token', async () => {
     const response = buildPurchaseResponse({linkedPurchaseToken: 'old-token'});
-    const {verifyToken} = await startGooglePlay(response);
+    const {fetchSubscription} = await startGooglePlay(response);
 
-    expect(await verifyToken()).toEqual({
+    expect(await fetchSubscription()).toEqual({
       tier: 'pro',
       status: 'active',
       expiresAt: new Date('2027-02-04T09:00:00.123Z'),
@@ -132,9 +145,9 @@ describe('Google Play subscription', () => {
     ['SUBSCRIPTION_STATE_EXPIRED', 'expired'],
     ['SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED', 'expired'],
   ])('maps %s to %s', async (subscriptionState, expectedStatus) => {
-    const {verifyToken} = await startGooglePlay(buildPurchaseResponse({subscriptionState}));
+    const {fetchSubscription} = await startGooglePlay(buildPurchaseResponse({subscriptionState}));
 
-    expect(await verifyToken()).toMatchObject({status: expectedStatus});
+    expect(await fetchSubscription()).toMatchObject({status: expectedStatus});
   });
 
   it('is expired when a plan change replaced it', async () => {
@@ -142,9 +155,9 @@ describe('Google Play subscription', () => {
       subscriptionState: 'SUBSCRIPTION_STATE_CANCELED',
       canceledStateContext: {replacementCancellation: {}},
     });
-    const {verifyToken} = await startGooglePlay(response);
+    const {fetchSubscription} = await startGooglePlay(response);
 
-    expect(await verifyToken()).toMatchObject({status: 'expired'});
+    expect(await fetchSubscription()).toMatchObject({status: 'expired'});
   });
 
   it.each([
@@ -157,17 +170,17 @@ describe('Google Play subscription', () => {
         {productId: 'uk.quoin.app.starter.monthly', expiryTime: newExpiryTime},
         {productId: 'uk.quoin.app.pro.monthly', expiryTime: oldExpiryTime},
       ];
-      const {verifyToken} = await startGooglePlay(buildPurchaseResponse({lineItems}));
+      const {fetchSubscription} = await startGooglePlay(buildPurchaseResponse({lineItems}));
 
-      expect(await verifyToken()).toMatchObject({tier: expectedTier});
+      expect(await fetchSubscription()).toMatchObject({tier: expectedTier});
     },
   );
 
   it('refuses a product that is not a plan', async () => {
     const lineItems = [{productId: 'coins', expiryTime: '2027-02-04T09:00:00Z'}];
-    const {verifyToken} = await startGooglePlay(buildPurchaseResponse({lineItems}));
+    const {fetchSubscription} = await startGooglePlay(buildPurchaseResponse({lineItems}));
 
-    expect(await verifyToken()).toBeNull();
+    expect(await fetchSubscription()).toBeNull();
   });
 
   it.each([
@@ -175,9 +188,9 @@ describe('Google Play subscription', () => {
     [404, 'notFound'],
     [410, 'subscriptionNoLongerAvailable'],
   ])('refuses a token on %i %s', async (status, reason) => {
-    const {verifyToken} = await startGooglePlay(buildErrorResponse(status, reason));
+    const {fetchSubscription} = await startGooglePlay(buildErrorResponse(status, reason));
 
-    expect(await verifyToken()).toBeNull();
+    expect(await fetchSubscription()).toBeNull();
   });
 });
 
@@ -193,21 +206,21 @@ describe('Google Play failure', () => {
       'SUBSCRIPTION_STATE_PENDING',
     ],
   ])('rejects on %s', async (_description, response, expectedMessage) => {
-    const {verifyToken} = await startGooglePlay(response);
+    const {fetchSubscription} = await startGooglePlay(response);
 
-    await expect(verifyToken()).rejects.toThrow(expectedMessage);
+    await expect(fetchSubscription()).rejects.toThrow(expectedMessage);
   });
 
   it('rejects when the assertion is refused', async () => {
     const tokenResponse = {status: 400, body: {error: 'invalid_grant'}};
-    const {verifyToken} = await startGooglePlay(buildPurchaseResponse(), tokenResponse);
+    const {fetchSubscription} = await startGooglePlay(buildPurchaseResponse(), tokenResponse);
 
-    await expect(verifyToken()).rejects.toThrow('Google token request failed: status=400');
+    await expect(fetchSubscription()).rejects.toThrow('Google token request failed: status=400');
   });
 
   it('rejects after the timeout', async () => {
-    const {verifyToken} = await startGooglePlay('noResponse', TOKEN_RESPONSE, 20);
+    const {fetchSubscription} = await startGooglePlay('noResponse', TOKEN_RESPONSE, 20);
 
-    await expect(verifyToken()).rejects.toMatchObject({name: 'TimeoutError'});
+    await expect(fetchSubscription()).rejects.toMatchObject({name: 'TimeoutError'});
   });
 });

@@ -1,5 +1,6 @@
 import {afterAll, beforeEach, describe, expect, it, onTestFinished} from 'vitest';
 import {PRODUCTION_RATE_LIMITS} from '../../src/auth/rateLimiter.js';
+import {enqueueJob} from '../../src/jobs/enqueueJob.js';
 import {createTestApi, TEST_START_TIME} from '../support/testApi.js';
 import {
   buildStoreSubscription,
@@ -155,6 +156,34 @@ describe('store subscription ownership', () => {
     const response = await postReceipt(await api.createUser('none'), receipt);
 
     expect(response.body).toMatchObject({tier: 'standard'});
+  });
+
+  async function resubscribeInAnotherAccount() {
+    const {user: oldUser, receipt} = await api.createSubscriber();
+    api.setStoreResponse(receipt, buildStoreSubscription({status: 'expired'}));
+    await postReceipt(oldUser, receipt).expect(200);
+    api.setStoreResponse(receipt, buildStoreSubscription());
+    const response = await postReceipt(await api.createUser('none'), receipt);
+    return {oldUser, receipt, response};
+  }
+
+  it('moves an expired subscription to the account that resubscribes', async () => {
+    const {response} = await resubscribeInAnotherAccount();
+
+    expect(response.body).toMatchObject({tier: 'standard'});
+  });
+
+  it('grants a moved subscription to its old account neither on request nor on refresh', async () => {
+    const {oldUser, receipt} = await resubscribeInAnotherAccount();
+
+    await postReceipt(oldUser, receipt).expect(403);
+    await enqueueJob(api.database, 'refreshSubscription', {
+      userId: oldUser.userId,
+      platform: receipt.platform,
+    });
+    await api.runJobs();
+
+    expect(await fetchSubscription(oldUser)).toMatchObject({tier: 'none'});
   });
 
   it('does not bind an expired receipt to the account that sends it', async () => {

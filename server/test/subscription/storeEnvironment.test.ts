@@ -5,7 +5,8 @@ import {storeEnvironmentSchema} from '../../src/subscription/stores/storeReceipt
 const EC_KEY_PEM = generateKeyPairSync('ec', {namedCurve: 'P-256'})
   .privateKey.export({type: 'pkcs8', format: 'pem'})
   .toString();
-const {APP_STORE_PRIVATE_KEY, GOOGLE_PLAY_PRIVATE_KEY} = storeEnvironmentSchema.shape;
+const {APP_STORE_PRIVATE_KEY, APP_STORE_ROOT_CERTIFICATE, GOOGLE_PLAY_PRIVATE_KEY} =
+  storeEnvironmentSchema.shape;
 
 describe('storeEnvironmentSchema', () => {
   it('accepts a key whose line breaks are escaped', () => {
@@ -16,6 +17,12 @@ describe('storeEnvironmentSchema', () => {
 
   it('refuses text that is not a private key', () => {
     expect(() => APP_STORE_PRIVATE_KEY.parse('AuthKey.p8')).toThrow('Expected a PEM private key');
+  });
+
+  it('refuses a key as the root certificate', () => {
+    expect(() => APP_STORE_ROOT_CERTIFICATE.parse(EC_KEY_PEM)).toThrow(
+      'Expected a PEM certificate',
+    );
   });
 
   it("refuses the other store's type of key", () => {

@@ -30,7 +30,8 @@ export async function createSubscriptionApi() {
   const responseByToken = new Map<string, StoreResponse>();
   const api = await createTestApi({
     receiptVerifier: {
-      async verifyReceipt({storeToken}) {
+      authenticateReceipt: async receipt => receipt,
+      async fetchSubscription({storeToken}) {
         const response = responseByToken.get(storeToken) ?? null;
         if (response instanceof Error) {
           throw response;

@@ -11,7 +11,7 @@ export interface PurchaseOutcome {
   storeToken?: string;
 }
 
-/** A `storeToken` is the original transaction id on iOS and the purchase token on Android. */
+/** A `storeToken` is the signed transaction (JWS) on iOS and the purchase token on Android. */
 export interface Spec extends TurboModule {
   /** Returns the products that the store offers, in any order. */
   getProducts(productIds: string[]): Promise<StoreProduct[]>;

@@ -12,7 +12,7 @@ export type Confirmation =
 
 export type ReceiptActions = Pick<AccountActions, 'updatePreferences' | 'verifyReceipt'>;
 
-async function requestConfirmation(
+export async function requestConfirmation(
   actions: ReceiptActions,
   receipt: Receipt,
 ): Promise<Confirmation> {

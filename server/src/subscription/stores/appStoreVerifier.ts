@@ -1,21 +1,21 @@
 import type {KeyObject} from 'node:crypto';
+import {Environment} from '@apple/app-store-server-library';
 import {addMinutes} from 'date-fns';
 import {decodeJwt, SignJWT} from 'jose';
 import {z} from 'zod';
 import type {ReceiptVerifier, StoreSubscription} from '../receiptVerifier.js';
 import {APPLICATION_ID, findProductTier} from './products.js';
+import {authenticateTransaction, type SignedTransactionConfig} from './signedTransaction.js';
 
-export interface AppStoreConfig {
+export interface AppStoreConfig extends SignedTransactionConfig {
   issuerId: string;
   keyId: string;
   privateKey: KeyObject;
   productionUrl: string;
   sandboxUrl: string;
-  /** Covers all the requests of one verification. */
   timeoutMs: number;
 }
 
-const TRANSACTION_ID_PATTERN = /^\d{1,30}$/;
 const STATUS_CODES = {active: 1, expired: 2, billingRetry: 3, gracePeriod: 4, revoked: 5} as const;
 /** The errors that state that an id is invalid or unknown, other than Apple's retryable ones. */
 const UNKNOWN_TRANSACTION_ERROR_CODES = [4000006, 4000008, 4040001, 4040005, 4040010];
@@ -66,29 +66,6 @@ async function readLastTransactions(response: Response): Promise<LastTransaction
   throw new Error(`App Store request failed: status=${response.status}, errorCode=${errorCode}`);
 }
 
-/** Queries production, then the sandbox, in which App Review and TestFlight make purchases. */
-async function fetchLastTransactions(
-  config: AppStoreConfig,
-  transactionId: string,
-  now: Date,
-): Promise<LastTransaction[] | null> {
-  const path = `/inApps/v1/subscriptions/${transactionId}`;
-  const request = {
-    headers: {Authorization: `Bearer ${await signBearerToken(config, now)}`},
-    signal: AbortSignal.timeout(config.timeoutMs),
-  };
-  const fetchFromSandbox = async (): Promise<LastTransaction[] | null> =>
-    readLastTransactions(await fetch(config.sandboxUrl + path, request));
-
-  const productionResponse = await fetch(config.productionUrl + path, request);
-  // Production responds with 401 until the app's first release. A 401 does not show that the id
-  // is unknown there, so it must not lead to a refusal.
-  if (productionResponse.status === 401) {
-    return (await fetchFromSandbox()) ?? readLastTransactions(productionResponse);
-  }
-  return (await readLastTransactions(productionResponse)) ?? fetchFromSandbox();
-}
-
 /** The signed fields come directly from Apple over TLS, so their signatures are not verified. */
 function toStoreSubscription(lastTransaction: LastTransaction): StoreSubscription | null {
   const transaction = transactionInfoSchema.parse(decodeJwt(lastTransaction.signedTransactionInfo));
@@ -117,17 +94,26 @@ function toStoreSubscription(lastTransaction: LastTransaction): StoreSubscriptio
   }
 }
 
-/** Verifies an original transaction id with the App Store Server API. */
+/** Verifies StoreKit's signed transaction, and queries its state with the App Store Server API. */
 export function createAppStoreVerifier(config: AppStoreConfig): ReceiptVerifier {
   return {
-    async verifyReceipt({storeToken}, now) {
-      if (!TRANSACTION_ID_PATTERN.test(storeToken)) {
-        return null;
-      }
-      // Apple responds to any transaction id of a customer. Requiring the original one stops each
-      // renewal's id from granting the subscription to another account.
-      const lastTransaction = (await fetchLastTransactions(config, storeToken, now))?.find(
-        ({originalTransactionId}) => originalTransactionId === storeToken,
+    // A transaction id alone proves nothing, because it is a number that can be guessed.
+    async authenticateReceipt({platform, storeToken: signedTransaction}) {
+      const storeToken = await authenticateTransaction(config, signedTransaction);
+      return storeToken === null ? null : {platform, storeToken};
+    },
+
+    async fetchSubscription({storeToken}, now) {
+      const [environment, transactionId] = storeToken.split(':');
+      // App Review and TestFlight make purchases in the sandbox.
+      const apiUrl = environment === Environment.SANDBOX ? config.sandboxUrl : config.productionUrl;
+      const response = await fetch(`${apiUrl}/inApps/v1/subscriptions/${transactionId}`, {
+        headers: {Authorization: `Bearer ${await signBearerToken(config, now)}`},
+        signal: AbortSignal.timeout(config.timeoutMs),
+      });
+      // The response lists every subscription of the customer.
+      const lastTransaction = (await readLastTransactions(response))?.find(
+        ({originalTransactionId}) => originalTransactionId === transactionId,
       );
       return lastTransaction === undefined ? null : toStoreSubscription(lastTransaction);
     },

@@ -9,8 +9,8 @@ export interface GooglePlayConfig extends ServiceAccountConfig {
   timeoutMs: number;
 }
 
-/** Printable ASCII that cannot be a `.` or `..` path segment. */
-const PURCHASE_TOKEN_PATTERN = /^[\w-][!-~]*$/;
+/** Up to 2,000 printable ASCII characters that cannot be a `.` or `..` path segment. */
+const PURCHASE_TOKEN_PATTERN = /^[\w-][!-~]{0,1999}$/;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
 const errorSchema = z.object({error: z.object({errors: z.array(z.object({reason: z.string()}))})});
@@ -84,10 +84,11 @@ export function createGooglePlayVerifier(config: GooglePlayConfig): ReceiptVerif
   const accessTokenCache = createAccessTokenCache(config);
 
   return {
-    async verifyReceipt({storeToken}, now) {
-      if (!PURCHASE_TOKEN_PATTERN.test(storeToken)) {
-        return null;
-      }
+    // A purchase token cannot be guessed, so it is its own proof of possession.
+    authenticateReceipt: async receipt =>
+      PURCHASE_TOKEN_PATTERN.test(receipt.storeToken) ? receipt : null,
+
+    async fetchSubscription({storeToken}, now) {
       const signal = AbortSignal.timeout(config.timeoutMs);
       const response = await fetch(`${tokensUrl}/${encodeURIComponent(storeToken)}`, {
         headers: {Authorization: `Bearer ${await accessTokenCache.getAccessToken(now, signal)}`},

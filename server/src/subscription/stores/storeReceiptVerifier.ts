@@ -1,4 +1,4 @@
-import {createPrivateKey, type KeyObject} from 'node:crypto';
+import {createPrivateKey, X509Certificate, type KeyObject} from 'node:crypto';
 import {z} from 'zod';
 import type {ReceiptVerifier} from '../receiptVerifier.js';
 import {createAppStoreVerifier} from './appStoreVerifier.js';
@@ -7,25 +7,37 @@ import {createGooglePlayVerifier} from './googlePlayVerifier.js';
 /** Shorter than the app's 10 s timeout, so that the app receives the 503. */
 const STORE_TIMEOUT_MS = 8000;
 
-/** A PEM private key. Line breaks can be written as `\n`, as in Google's JSON key file. */
+/** Line breaks can be written as `\n`, as in Google's JSON key file. */
+function createPemSchema<Value>(
+  parsePem: (pem: string) => Value,
+  errorMessage: string,
+): z.ZodType<Value, string> {
+  return z.string().transform((pem, context) => {
+    try {
+      return parsePem(pem.replaceAll('\\n', '\n'));
+    } catch {
+      context.addIssue({code: 'custom', message: errorMessage});
+      return z.NEVER;
+    }
+  });
+}
+
 function createPrivateKeySchema(keyType: 'ec' | 'rsa'): z.ZodType<KeyObject, string> {
-  return z
-    .string()
-    .transform((pem, context) => {
-      try {
-        return createPrivateKey(pem.replaceAll('\\n', '\n'));
-      } catch {
-        context.addIssue({code: 'custom', message: 'Expected a PEM private key'});
-        return z.NEVER;
-      }
-    })
-    .refine(key => key.asymmetricKeyType === keyType, `Expected a key of type ${keyType}`);
+  return createPemSchema(createPrivateKey, 'Expected a PEM private key').refine(
+    key => key.asymmetricKeyType === keyType,
+    `Expected a key of type ${keyType}`,
+  );
 }
 
 export const storeEnvironmentSchema = z.object({
+  APP_STORE_APP_ID: z.string().regex(/^\d+$/, 'Expected a number').transform(Number),
   APP_STORE_ISSUER_ID: z.string().min(1),
   APP_STORE_KEY_ID: z.string().min(1),
   APP_STORE_PRIVATE_KEY: createPrivateKeySchema('ec'),
+  APP_STORE_ROOT_CERTIFICATE: createPemSchema(
+    pem => new X509Certificate(pem),
+    'Expected a PEM certificate',
+  ),
   GOOGLE_PLAY_CLIENT_EMAIL: z.email(),
   GOOGLE_PLAY_PRIVATE_KEY: createPrivateKeySchema('rsa'),
 });
@@ -35,6 +47,8 @@ export function createStoreReceiptVerifier(
 ): ReceiptVerifier {
   const verifierByPlatform = {
     ios: createAppStoreVerifier({
+      appId: environment.APP_STORE_APP_ID,
+      rootCertificate: environment.APP_STORE_ROOT_CERTIFICATE,
       issuerId: environment.APP_STORE_ISSUER_ID,
       keyId: environment.APP_STORE_KEY_ID,
       privateKey: environment.APP_STORE_PRIVATE_KEY,
@@ -51,7 +65,8 @@ export function createStoreReceiptVerifier(
     }),
   };
   return {
-    verifyReceipt: (receipt, now) =>
-      verifierByPlatform[receipt.platform].verifyReceipt(receipt, now),
+    authenticateReceipt: receipt =>
+      verifierByPlatform[receipt.platform].authenticateReceipt(receipt),
+    fetchSubscription: (key, now) => verifierByPlatform[key.platform].fetchSubscription(key, now),
   };
 }

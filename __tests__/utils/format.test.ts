@@ -48,7 +48,7 @@ describe('amounts', () => {
 
 describe('dates', () => {
   it('formats a date with the day first', () => {
-    expect(formatDate('2027-04-20')).toBe('20 Apr 2027');
+    expect(formatDate('2027-04-20')).toBe('20\u00a0Apr\u00a02027');
   });
 
   it('rounds an age down', () => {

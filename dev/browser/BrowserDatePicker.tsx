@@ -29,7 +29,7 @@ export function BrowserDatePicker({
           padding: spacing.lg,
           border: 'none',
           borderRadius: radii.input,
-          font: '16px system-ui',
+          font: '16px -apple-system, Roboto, sans-serif',
           color: colors.text,
           background: colors.surfaceMuted,
         }}

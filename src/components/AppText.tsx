@@ -3,7 +3,7 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {typography, type ColorName, type TextVariant} from '../constants/theme';
 import {useAppTheme} from '../hooks/useAppTheme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, spacing} from '../constants/theme';
 import {useServices} from '../contexts/ServicesContext';
 import {useOpenUrl} from '../hooks/useOpenUrl';
-import {AppText} from './AppText';
+import {Caption} from './Caption';
 import {Touchable} from './Touchable';
 
 /** Links to the terms and the privacy policy, after an optional sentence. */
@@ -19,17 +19,11 @@ export function LegalLinks({prefix}: {prefix?: string}): ReactElement {
 
   return (
     <View style={styles.line}>
-      {prefix !== undefined && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {prefix}
-        </AppText>
-      )}
+      {prefix !== undefined && <Caption align="center">{prefix}</Caption>}
       <View style={styles.line}>
         {links.map(({label, url}) => (
           <Touchable key={label} role="link" onPress={() => openUrl(url)} style={styles.link}>
-            <AppText variant="caption" color="textSecondary" style={styles.label}>
-              {label}
-            </AppText>
+            <Caption style={styles.label}>{label}</Caption>
           </Touchable>
         ))}
       </View>
@@ -47,6 +41,7 @@ const styles = StyleSheet.create({
   },
   link: {
     minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

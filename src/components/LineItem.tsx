@@ -32,7 +32,8 @@ export function LineItem({label, value, valueColor, isTotal = false}: LineItemPr
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.md},
-  label: {flex: 1},
-  value: {maxWidth: '70%'},
+  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md},
+  // A value that leaves the label less than this moves to its own line.
+  label: {flexGrow: 1, flexBasis: '45%'},
+  value: {maxWidth: '100%', marginLeft: 'auto'},
 });

@@ -1,10 +1,16 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing, type ColorName, type Tone} from '../constants/theme';
+import {useTextScaledWidth} from '../hooks/useTextScaledWidth';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 import {Touchable} from './Touchable';
+
+/** Below this text-scaled width, the icon shrinks. */
+const MIN_WIDTH_FOR_FULL_ICON = 350;
+/** Below this one, the text takes the icon's space and the accessory moves under it. */
+const MIN_WIDTH_FOR_COLUMNS = 250;
 
 interface ListRowProps extends PropsWithChildren {
   icon?: IconName;
@@ -31,17 +37,22 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !accessory,
   children,
 }: ListRowProps): ReactElement {
+  const width = useTextScaledWidth();
+  const isStacked = width < MIN_WIDTH_FOR_COLUMNS;
   const content = (
     <>
-      {icon && <IconCircle icon={icon} tone={tone} />}
+      {icon && !isStacked && (
+        <IconCircle icon={icon} tone={tone} size={width < MIN_WIDTH_FOR_FULL_ICON ? 36 : 44} />
+      )}
       <View style={styles.text}>
         <AppText variant="subtitle" color={titleColor}>
           {title}
         </AppText>
         {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
         {children}
+        {isStacked && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
-      {accessory}
+      {!isStacked && accessory}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -64,4 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1},
+  stackedAccessory: {alignItems: 'flex-start'},
 });

@@ -6,6 +6,13 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {TextButton} from './TextButton';
 
+const ICON_BY_TONE: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  positive: 'check-circle-outline',
+  warning: 'alert-outline',
+  negative: 'alert-circle-outline',
+};
+
 interface NoticeProps {
   message: string;
   tone?: Tone;
@@ -17,7 +24,7 @@ interface NoticeProps {
 export function Notice({
   message,
   tone = 'neutral',
-  icon = 'information-outline',
+  icon = ICON_BY_TONE[tone],
   action,
 }: NoticeProps): ReactElement {
   const {colors} = useAppTheme();

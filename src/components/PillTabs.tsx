@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {MIN_TOUCH_SIZE, radii, spacing, type ColorName} from '../constants/theme';
+import {MIN_TOUCH_SIZE, radii, type ColorName} from '../constants/theme';
 import {useServices} from '../contexts/ServicesContext';
 import {useAppTheme} from '../hooks/useAppTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
-const PILL_PADDING = 6;
-const CHARACTER_WIDTH = 7.6;
+/** Past either limit, a label may not fit an equal share, so each pill takes the width of its label. */
+const MAX_EQUAL_PILL_COUNT = 3;
+const MAX_EQUAL_PILL_FONT_SCALE = 1.2;
 
 export interface Option<Value> {
   value: Value;
@@ -35,6 +36,8 @@ export function PillTabs<Value>({
   const {colors} = useAppTheme();
   const {haptics} = useServices();
   const {fontScale} = useWindowDimensions();
+  const hasEqualPills =
+    options.length <= MAX_EQUAL_PILL_COUNT && fontScale <= MAX_EQUAL_PILL_FONT_SCALE;
 
   function selectOption(option: Option<Value>): void {
     haptics.trigger('selection');
@@ -45,11 +48,6 @@ export function PillTabs<Value>({
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
         const isSelected = option.value === value;
-        // Pills are equally wide unless a label needs more. Those that do not fit wrap.
-        const minWidth = Math.max(
-          MIN_TOUCH_SIZE,
-          option.label.length * CHARACTER_WIDTH * Math.min(fontScale, 2) + 2 * PILL_PADDING,
-        );
         return (
           <Touchable
             key={option.label}
@@ -58,7 +56,8 @@ export function PillTabs<Value>({
             onPress={() => selectOption(option)}
             style={[
               styles.pill,
-              {minWidth, backgroundColor: colors[isSelected ? 'text' : pillColor]},
+              hasEqualPills && styles.equalPill,
+              {backgroundColor: colors[isSelected ? 'text' : pillColor]},
             ]}>
             <AppText variant="bodyStrong" color={isSelected ? 'surface' : 'text'} align="center">
               {option.label}
@@ -71,13 +70,14 @@ export function PillTabs<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   pill: {
     flexGrow: 1,
-    flexBasis: 0,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: PILL_PADDING,
+    paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
+  equalPill: {flexBasis: 0},
 });

@@ -1,13 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PROPERTY_TYPE_ICONS} from '../constants/icons';
 import {spacing} from '../constants/theme';
 import type {Holding} from '../domain/portfolio';
+import {useTextScaledWidth} from '../hooks/useTextScaledWidth';
 import {formatPercent, formatPounds, formatSignedPounds} from '../utils/format';
 import {getAmountColor} from '../utils/amountColor';
 import {AppText} from './AppText';
+import {Caption} from './Caption';
 import {Row} from './layout/Row';
 import {ListRow} from './ListRow';
 import {SyncBadge} from './sync/SyncBadge';
@@ -25,9 +27,8 @@ interface PropertyRowProps {
 export function PropertyRow({holding, detail}: PropertyRowProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
   const {property, equity, ltv, debt, monthlyCashflow, valuation} = holding;
-  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isStacked = useTextScaledWidth() < MIN_TWO_COLUMN_WIDTH;
 
   const leverage =
     debt > 0 ? t('common.ltvValue', {ltv: formatPercent(ltv)}) : t('common.noMortgage');
@@ -52,9 +53,7 @@ export function PropertyRow({holding, detail}: PropertyRowProps): ReactElement {
       accessory={!isStacked && <View style={styles.amounts}>{amounts}</View>}
       hasChevron={false}
       onPress={() => navigation.navigate('PropertyDetail', {propertyId: property.id})}>
-      <AppText variant="caption" color="textSecondary">
-        {subtitleParts.filter(Boolean).join(' · ')}
-      </AppText>
+      <Caption>{subtitleParts.filter(Boolean).join(' · ')}</Caption>
       {isStacked && (
         <Row isWrapping style={styles.stackedAmounts}>
           {amounts}

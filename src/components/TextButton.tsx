@@ -28,7 +28,7 @@ export function TextButton({
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, style]}>
-      <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : color}>
+      <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : color} align="center">
         {label}
       </AppText>
     </Touchable>

@@ -39,7 +39,7 @@ const LIGHT_COLORS = {
   onPlatformButton: '#FFFFFF',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 const DARK_COLORS: Colors = {
@@ -120,8 +120,7 @@ function createTheme(
         onSurface: text,
         onSurfaceVariant: colors.textSecondary,
         surfaceVariant: colors.surfaceMuted,
-        inverseSurface: surface,
-        inverseOnSurface: text,
+
         outline: border,
         outlineVariant: border,
         error: colors.negative,

@@ -1,49 +1,70 @@
-import {useMemo, useState, type PropsWithChildren, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {Snackbar} from 'react-native-paper';
+import {useEffect, useMemo, useState, type PropsWithChildren, type ReactElement} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {radii} from '../constants/theme';
+import {FadeIn} from '../components/layout/FadeIn';
+import {Notice} from '../components/Notice';
+import {radii, spacing, TONE_COLORS, type Tone} from '../constants/theme';
 import {useAppTheme} from '../hooks/useAppTheme';
 import {createRequiredContext} from './createRequiredContext';
 
 const TOAST_DURATION_MS = 5000;
-const HEADER_CLEARANCE = 52;
 
 interface Toast {
-  showToast(message: string): void;
+  message: string;
+  tone: Tone;
 }
 
-const [ToastContext, useToast] = createRequiredContext<Toast>('Toast');
+interface ToastActions {
+  showToast(message: string, tone?: Tone): void;
+}
+
+const [ToastContext, useToast] = createRequiredContext<ToastActions>('Toast');
 export {useToast};
 
-/** Shows toasts at the top of the screen, where neither the keyboard nor a footer covers them. */
-export function ToastProvider({children}: PropsWithChildren): ReactElement {
+/** Covers the header, where it hides no figure and neither the keyboard nor a footer hides it. */
+function ToastBanner({message, tone}: Toast): ReactElement {
   const {colors} = useAppTheme();
-  const insets = useSafeAreaInsets();
-  const [message, setMessage] = useState<string | null>(null);
-  const toast = useMemo(() => ({showToast: setMessage}), []);
+  const top = useSafeAreaInsets().top + spacing.xs;
+  const frameColors = {
+    backgroundColor: colors[TONE_COLORS[tone].container],
+    borderColor: colors[TONE_COLORS[tone].foreground],
+    boxShadow: `0 4px 16px -4px ${colors.backdrop}`,
+  };
+  return (
+    <FadeIn style={[styles.banner, {top}]}>
+      <View accessible role="alert" style={[styles.frame, frameColors]}>
+        <Notice message={message} tone={tone} />
+      </View>
+    </FadeIn>
+  );
+}
+
+export function ToastProvider({children}: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const actions = useMemo<ToastActions>(
+    () => ({showToast: (message, tone = 'neutral') => setToast({message, tone})}),
+    [],
+  );
+
+  useEffect(() => {
+    if (toast === null) {
+      return undefined;
+    }
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
 
   return (
-    <ToastContext value={toast}>
+    <ToastContext value={actions}>
       {children}
-      {message !== null && (
-        <Snackbar
-          key={message}
-          visible
-          role="alert"
-          duration={TOAST_DURATION_MS}
-          onDismiss={() => setMessage(null)}
-          elevation={4}
-          style={[styles.toast, {borderColor: colors.neutral}]}
-          wrapperStyle={[styles.wrapper, {top: insets.top + HEADER_CLEARANCE}]}>
-          {message}
-        </Snackbar>
-      )}
+      {toast && <ToastBanner key={toast.message} {...toast} />}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: {bottom: 'auto'},
-  toast: {borderRadius: radii.button, borderWidth: 1, pointerEvents: 'none'},
+  banner: {position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'none'},
+  frame: {paddingVertical: spacing.xs, borderRadius: radii.input, borderWidth: 1},
 });

@@ -18,6 +18,9 @@ const SIGNED_OUT_ACTIONS: AccountActions = {
   updateProfile: rejectSignedOut,
   updatePreferences: rejectSignedOut,
   discardChange: rejectSignedOut,
+  createExport: () => {
+    throw new Error('createExport requires a signed-in user');
+  },
   synchronise: () => Promise.resolve(),
   verifyReceipt: rejectSignedOut,
   refreshValuation: rejectSignedOut,

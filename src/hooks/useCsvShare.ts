@@ -20,7 +20,7 @@ export function useCsvShare(): CsvShare {
     try {
       await fileExporter.shareFile({fileName, mimeType: 'text/csv', content});
     } catch {
-      showToast(t('schedule.shareFailed'));
+      showToast(t('schedule.shareFailed'), 'negative');
     } finally {
       setIsSharing(false);
     }

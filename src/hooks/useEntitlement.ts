@@ -4,7 +4,7 @@ import type {Tier} from '../domain/types';
 import {useAccountState} from './useAccount';
 import {useCurrentTime} from './useCurrentTime';
 
-export interface Entitlement {
+interface Entitlement {
   tier: Tier;
   /** `Infinity` when unlimited. */
   propertyLimit: number;

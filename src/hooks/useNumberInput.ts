@@ -12,21 +12,34 @@ export interface NumberInput<Value> {
   fieldProps: {value: string; onChangeText(text: string): void; error: string | undefined};
 }
 
-/** Holds a calculator field, parsed at each keystroke. It follows `defaultText` until edited. */
+/**
+ * Holds a calculator field, parsed at each keystroke. It follows `defaultText` until edited.
+ * `onValidChange` receives each valid value that the user enters.
+ */
 export function useNumberInput<Value>(
   schema: z.ZodType<Value, string>,
   defaultText: string,
+  onValidChange?: (value: Value) => void,
 ): NumberInput<Value> {
   const {t} = useTranslation();
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = editedText ?? defaultText;
   const {data, error} = schema.safeParse(text);
+
+  function changeText(nextText: string): void {
+    setEditedText(nextText);
+    const result = schema.safeParse(nextText);
+    if (result.success) {
+      onValidChange?.(result.data);
+    }
+  }
+
   return {
     value: data,
     isEdited: editedText !== null,
     fieldProps: {
       value: text,
-      onChangeText: setEditedText,
+      onChangeText: changeText,
       error: error && describeFieldError(t, fieldErrorCodeSchema.parse(error.issues[0]?.message)),
     },
   };

@@ -7,6 +7,6 @@ export function useOpenUrl(): (url: string) => void {
   const {t} = useTranslation();
   const {showToast} = useToast();
   return url => {
-    Linking.openURL(url).catch(() => showToast(t('auth.links.openFailed')));
+    Linking.openURL(url).catch(() => showToast(t('auth.links.openFailed'), 'negative'));
   };
 }

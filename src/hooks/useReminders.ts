@@ -73,7 +73,7 @@ export function useReminderScheduling(): void {
     }));
     notificationScheduler
       .replaceNotifications(notifications)
-      .catch(() => showToast(t('refinance.reminders.scheduleFailed')));
+      .catch(() => showToast(t('refinance.reminders.scheduleFailed'), 'negative'));
   }, [getCurrentTime, holdings, isEnabled, notificationScheduler, permission, showToast, t]);
 }
 

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ErrorState} from '../components/ErrorState';
 import {StandaloneScreen} from '../components/layout/StandaloneScreen';
+import {TextButton} from '../components/TextButton';
 import {useSession} from '../contexts/SessionContext';
 import {useAppTheme} from '../hooks/useAppTheme';
 import {DisclaimerScreen} from '../screens/onboarding/DisclaimerScreen';
@@ -13,7 +14,7 @@ import {SignedOutNavigator} from './SignedOutNavigator';
 export function RootNavigator(): ReactElement {
   const {t} = useTranslation();
   const {navigationTheme} = useAppTheme();
-  const {status, retryRestore} = useSession();
+  const {status, retryRestore, discardTokens} = useSession();
   const {isAccepted, acceptDisclaimer} = useDisclaimerAcceptance();
 
   if (status === 'restoring' || isAccepted === null) {
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactElement {
           message={t('onboarding.storageError.message')}
           onRetry={retryRestore}
         />
+        <TextButton label={t('onboarding.storageError.signInAgain')} onPress={discardTokens} />
       </StandaloneScreen>
     );
   }

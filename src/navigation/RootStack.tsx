@@ -13,7 +13,7 @@ export const RootStack = createNativeStackNavigator<RootStackParamList>();
 
 /**
  * A modal screen slides up within the same native stack. A natively presented modal would cover
- * the dialogs and toasts, which are rendered at the root.
+ * the toasts, which are rendered at the root.
  */
 export const MODAL_OPTIONS = {
   animation: 'slide_from_bottom',
@@ -22,14 +22,15 @@ export const MODAL_OPTIONS = {
 
 function StackHeader({navigation, options}: NativeStackHeaderProps): ReactElement {
   const {t} = useTranslation();
-  const isModal = options.animation === MODAL_OPTIONS.animation;
+  // A later step of a modal screen sets `headerBackVisible`, because it returns to the step before.
+  const isClosing = options.animation === MODAL_OPTIONS.animation && !options.headerBackVisible;
   return (
     <ScreenHeader
       title={options.title ?? ''}
       leading={
         <IconButton
-          icon={isModal ? 'close' : 'chevron-left'}
-          label={t(isModal ? 'common.close' : 'common.back')}
+          icon={isClosing ? 'close' : 'chevron-left'}
+          label={t(isClosing ? 'common.close' : 'common.back')}
           onPress={navigation.goBack}
         />
       }

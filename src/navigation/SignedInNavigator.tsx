@@ -1,6 +1,5 @@
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
-import {Portal} from 'react-native-paper';
 import {PortfolioProvider} from '../contexts/PortfolioContext';
 import {useAccountState} from '../hooks/useAccount';
 import {FirstLoadScreen} from '../screens/onboarding/FirstLoadScreen';
@@ -24,9 +23,7 @@ export function SignedInNavigator(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <PortfolioProvider>
-        <Portal.Host>
-          <AccountStack />
-        </Portal.Host>
+        <AccountStack />
       </PortfolioProvider>
     </QueryClientProvider>
   );

@@ -24,7 +24,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Upgrade: {requiredTier?: PaidTier} | undefined;
   PropertyList: undefined;
-  PropertyDetail: {propertyId: string};
+  PropertyDetail: {propertyId: string; isNew?: boolean};
   PropertyForm:
     | {
         propertyId?: string;

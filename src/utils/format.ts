@@ -1,6 +1,7 @@
 import {format, formatDistanceStrict} from 'date-fns';
 import {toLocalDate} from '../domain/dates';
 import {roundToPounds} from '../domain/rounding';
+import {isBelowMinimumCover, MINIMUM_COVER} from '../domain/stress';
 import type {IsoDate, IsoTimestamp} from '../domain/types';
 
 // Hermes on iOS lacks Intl's compact notation and signDisplay, so these formats are written out.
@@ -61,14 +62,15 @@ export function formatRatePct(ratePct: number): string {
   return `${ratePct.toFixed(2)}%`;
 }
 
-/** `2.04×` */
+/** `2.04×`. A cover below MINIMUM_COVER is never rounded up to it. */
 export function formatCover(cover: number): string {
-  return `${cover.toFixed(2)}×`;
+  const displayedCover = isBelowMinimumCover(cover) ? Math.min(cover, MINIMUM_COVER - 0.01) : cover;
+  return `${displayedCover.toFixed(2)}×`;
 }
 
-/** `20 Apr 2027` */
+/** `20 Apr 2027`, with no-break spaces. */
 export function formatDate(date: IsoDate): string {
-  return format(toLocalDate(date), 'd MMM yyyy');
+  return format(toLocalDate(date), 'd\u00a0MMM\u00a0yyyy');
 }
 
 /** `March 2025` */

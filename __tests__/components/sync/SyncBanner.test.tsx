@@ -22,6 +22,12 @@ describe('SyncBanner', () => {
     expect(screen.getByText("You're offline. Figures updated 2 hours ago.")).toBeOnTheScreen();
   });
 
+  it('says where changes are saved while the figures are still fresh', async () => {
+    await renderApp({properties, isOnline: false});
+
+    expect(screen.getByText("You're offline. Changes are saved on this phone.")).toBeOnTheScreen();
+  });
+
   it('disappears on reconnect', async () => {
     const app = await renderApp({properties, isOnline: false});
 

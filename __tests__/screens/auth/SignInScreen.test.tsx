@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createFakePlatformSignIn} from '../../../dev/fakes/platformSignIn';
 import {renderApp, type TestApp} from '../../../test/renderApp';
 import {TEST_EMAIL, TEST_PASSWORD} from '../../../test/server/testServer';
@@ -32,6 +33,17 @@ describe('SignInScreen', () => {
     await submitSignIn(app, ` ${TEST_EMAIL} `, TEST_PASSWORD);
 
     expect(await screen.findByRole('button', {name: 'Add your first property'})).toBeOnTheScreen();
+  });
+
+  it('announces the error toast to a screen reader', async () => {
+    const app = await renderApp({isSignedIn: false});
+
+    await submitSignIn(app, TEST_EMAIL, 'incorrect password');
+    await screen.findByRole('alert');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "That email or password isn't right.",
+    );
   });
 
   it('shows an error toast on bad credentials, and keeps the input', async () => {

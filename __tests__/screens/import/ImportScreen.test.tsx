@@ -135,9 +135,9 @@ describe('completing a row', () => {
   });
 
   it('imports a property without a mortgage that the user removes', async () => {
-    const {account} = await importFile(buildCsv([{Lender: 'Paid off', Balance: ''}]));
+    const {account} = await importFile(buildCsv([{Lender: 'Old Bank', Balance: ''}]));
 
-    await pressButton('Fill in Paid off, row 2');
+    await pressButton('Fill in Old Bank, row 2');
     await pressButton('Import without this mortgage');
     await pressButton('Import 1 property');
 
@@ -148,7 +148,7 @@ describe('completing a row', () => {
     await importFile(buildCsv([{Type: 'HMO'}]));
     await pressButton('Fill in Property details, row 2');
 
-    await pressButton('Close');
+    await pressButton('Back');
 
     expect(screen.getByText('Incomplete')).toBeOnTheScreen();
   });
@@ -159,7 +159,7 @@ describe('completing a row', () => {
     await pressControl('Semi', 'radio');
     await pressButton('Done');
 
-    await pressButton('Close');
+    await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

@@ -252,3 +252,26 @@ describe('editing a property', () => {
     expect(getSaveButton()).toBeDisabled();
   });
 });
+
+describe('the mortgage prompt', () => {
+  it('opens the mortgage form after a purchase with a loan is saved', async () => {
+    await openNewPropertyForm();
+    await fillRequiredFields();
+    await pressButton('Save property');
+
+    await pressButton('Add its mortgage');
+
+    expect(screen.getByRole('button', {name: 'Save mortgage'})).toBeOnTheScreen();
+  });
+
+  it('is absent after a cash purchase is saved', async () => {
+    await openNewPropertyForm();
+    await fillRequiredFields();
+    await fillFields({Deposit: '250000'});
+
+    await pressButton('Save property');
+
+    expect(screen.getByRole('heading', {name: '2 Mill Lane'})).toBeOnTheScreen();
+    expect(screen.queryByText('Add its mortgage')).not.toBeOnTheScreen();
+  });
+});

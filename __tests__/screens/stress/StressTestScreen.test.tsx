@@ -19,10 +19,18 @@ describe('StressTestScreen', () => {
     expect(screen.getByText('Below 1.25× · Cashflow turns negative')).toBeOnTheScreen();
   });
 
+  it('does not round a flagged cover of 1.246 up to 1.25×', async () => {
+    await openCalculator('Stress test', {properties: [buildProperty({monthlyRent: 623})]});
+
+    moveSlider('Rates rise by', 0);
+
+    expect(screen.getByLabelText(/^Interest cover: 1\.24×/)).toBeOnTheScreen();
+  });
+
   it('shows the rate rise at which the portfolio breaks even', async () => {
     await renderStressTest();
 
-    expect(screen.getByText(/breaks even if rates rise by 2\.40 points/)).toBeOnTheScreen();
+    expect(screen.getByText(/a rate rise of 2\.40 points/)).toBeOnTheScreen();
   });
 
   it('gives a haptic tick when a slider moves', async () => {

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type StyleProp, type TextStyle} from 'react-native';
 import {spacing, typography} from '../../constants/theme';
-import {AppText} from '../AppText';
+import {Caption} from '../Caption';
 import {PLOT_BOTTOM, type ChartLayout} from './chartLayout';
 
 /** Larger labels would crowd out the plot. The figures above the chart scale in full. */
@@ -19,14 +19,12 @@ function AxisLabel({
   style: StyleProp<TextStyle>;
 }): ReactElement {
   return (
-    <AppText
-      variant="caption"
-      color="textSecondary"
+    <Caption
       align={align}
       maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
       style={[styles.label, style]}>
       {label}
-    </AppText>
+    </Caption>
   );
 }
 

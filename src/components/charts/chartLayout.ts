@@ -22,7 +22,7 @@ const AMOUNT_CHARACTER_WIDTH = 7.5;
 const AMOUNT_LABEL_GAP = 8;
 const MIN_MONTH_TICK_SPACING = 40;
 
-export interface Tick {
+interface Tick {
   label: string;
   position: number;
 }

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {radii, spacing, type ColorName} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {AppText} from '../AppText';
+import {Caption} from '../Caption';
 import {Icon} from '../Icon';
 
 /** The props that every field accepts. */
@@ -41,9 +42,7 @@ export function FieldFrame({
         },
       ]}>
       <View style={styles.content}>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          {label}
-        </AppText>
+        <Caption aria-hidden>{label}</Caption>
         {children}
       </View>
       {accessory ?? (error ? <Icon name="alert-circle" size={20} color="negative" /> : null)}
@@ -62,11 +61,7 @@ export function FieldMessage({
       </AppText>
     );
   }
-  return hint ? (
-    <AppText variant="caption" color="textSecondary" style={styles.message}>
-      {hint}
-    </AppText>
-  ) : null;
+  return hint ? <Caption style={styles.message}>{hint}</Caption> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {parseAmount, parseDecimal} from '../../domain/parsing';
-import {formatAmountInput} from '../../utils/format';
+import {toAmountText, toPercentText} from '../forms/formatValues';
 import {TextField, type TextFieldProps} from './TextField';
 
 export interface NumberFieldProps extends TextFieldProps {
@@ -9,21 +8,19 @@ export interface NumberFieldProps extends TextFieldProps {
 }
 
 interface ReformattingFieldProps extends NumberFieldProps {
-  parseText(text: string): number | null;
-  formatNumber(parsedNumber: number): string;
+  formatText(text: string): string;
 }
 
 /** Leaves the text alone while the user types, and formats it on blur if it parses. */
 function ReformattingField({
-  parseText,
-  formatNumber,
+  formatText,
   onBlur,
   ...fieldProps
 }: ReformattingFieldProps): ReactElement {
   function reformatText(): void {
-    const parsedNumber = parseText(fieldProps.value);
-    if (parsedNumber !== null && formatNumber(parsedNumber) !== fieldProps.value) {
-      fieldProps.onChangeText(formatNumber(parsedNumber));
+    const formattedText = formatText(fieldProps.value);
+    if (formattedText !== fieldProps.value) {
+      fieldProps.onChangeText(formattedText);
     }
     onBlur?.();
   }
@@ -41,18 +38,10 @@ function ReformattingField({
 
 /** Holds text for `parseAmount`. */
 export function AmountField(fieldProps: NumberFieldProps): ReactElement {
-  return (
-    <ReformattingField {...fieldProps} parseText={parseAmount} formatNumber={formatAmountInput} />
-  );
+  return <ReformattingField placeholder="£" {...fieldProps} formatText={toAmountText} />;
 }
 
 /** Holds text for `parseDecimal`. */
 export function PercentField(fieldProps: NumberFieldProps): ReactElement {
-  return (
-    <ReformattingField
-      {...fieldProps}
-      parseText={parseDecimal}
-      formatNumber={percentage => `${percentage}%`}
-    />
-  );
+  return <ReformattingField placeholder="%" {...fieldProps} formatText={toPercentText} />;
 }

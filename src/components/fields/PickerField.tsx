@@ -25,6 +25,7 @@ export function PickerField({
     <View>
       <Touchable
         aria-label={`${fieldProps.label}: ${displayedText}`}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         onPress={() => {
           Keyboard.dismiss();
           onPress();

@@ -1,10 +1,11 @@
 import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE} from '../../constants/theme';
+import {MIN_TOUCH_SIZE, spacing} from '../../constants/theme';
 import {useServices} from '../../contexts/ServicesContext';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {AppText} from '../AppText';
+import {Caption} from '../Caption';
 import {Row} from '../layout/Row';
 import {ProgressBar} from '../ProgressBar';
 
@@ -49,11 +50,9 @@ export function SliderField({
           <ProgressBar fraction={value / maximum} />
         </View>
         <Slider
-          aria-label={label}
-          aria-valuemin={0}
-          aria-valuemax={maximum}
-          aria-valuenow={value}
-          aria-valuetext={valueText}
+          // The native slider ignores the `aria-` props.
+          accessibilityLabel={label}
+          accessibilityValue={{min: 0, max: maximum / step, now: value / step, text: valueText}}
           value={value}
           maximumValue={maximum}
           step={step}
@@ -66,13 +65,9 @@ export function SliderField({
           style={styles.slider}
         />
       </View>
-      <Row>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          0
-        </AppText>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          {maximum}
-        </AppText>
+      <Row style={styles.scale}>
+        <Caption aria-hidden>0</Caption>
+        <Caption aria-hidden>{maximum}</Caption>
       </Row>
     </View>
   );
@@ -80,6 +75,7 @@ export function SliderField({
 
 const styles = StyleSheet.create({
   control: {justifyContent: 'center'},
-  track: {position: 'absolute', left: THUMB_SIZE / 4, right: THUMB_SIZE / 4},
+  track: {position: 'absolute', left: 0, right: 0},
   slider: {height: MIN_TOUCH_SIZE},
+  scale: {marginTop: -spacing.sm, marginBottom: spacing.xs, pointerEvents: 'none'},
 });

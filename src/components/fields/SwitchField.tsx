@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Switch} from 'react-native-paper';
+import {Pressable, StyleSheet, Switch} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {AppText} from '../AppText';
+import {Caption} from '../Caption';
 import {Row} from '../layout/Row';
 
 interface SwitchFieldProps {
@@ -13,24 +13,33 @@ interface SwitchFieldProps {
   onChange(value: boolean): void;
 }
 
+/** The label extends the switch's touch target. */
 export function SwitchField({label, hint, value, onChange}: SwitchFieldProps): ReactElement {
   const {colors} = useAppTheme();
   return (
-    <Row style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="bodyLarge">{label}</AppText>
-        {hint !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {hint}
-          </AppText>
-        )}
-      </View>
-      <Switch aria-label={label} value={value} onValueChange={onChange} color={colors.primary} />
+    <Row>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.text}>
+        <AppText aria-hidden variant="bodyLarge">
+          {label}
+        </AppText>
+        {hint !== undefined && <Caption>{hint}</Caption>}
+      </Pressable>
+      <Switch
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{true: colors.brand, false: colors.neutral}}
+        thumbColor={colors.onHero}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: MIN_TOUCH_SIZE},
-  text: {flex: 1},
+  text: {flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
 });

@@ -6,10 +6,12 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {Pressable, StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {Platform, Pressable, StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {typography} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {FieldFrame, FieldMessage, type FieldProps} from './FieldFrame';
+
+const IS_ANDROID = Platform.OS === 'android';
 
 export interface FieldHandle {
   focus(): void;
@@ -28,6 +30,7 @@ export function TextField({
   hint,
   fillColor,
   accessory,
+  selectTextOnFocus = false,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -36,6 +39,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({focus: focusInput}));
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    if (selectTextOnFocus && IS_ANDROID) {
+      inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+    }
+  }
 
   return (
     <View>
@@ -53,7 +63,9 @@ export function TextField({
             maxFontSizeMultiplier={2}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
-            onFocus={() => setIsFocused(true)}
+            // Android selects again at the next layout, so the second digit could replace the first.
+            selectTextOnFocus={selectTextOnFocus && !IS_ANDROID}
+            onFocus={handleFocus}
             onBlur={() => {
               setIsFocused(false);
               onBlur?.();

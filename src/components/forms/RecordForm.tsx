@@ -73,9 +73,7 @@ export function RecordForm<Values extends FieldValues, Fields>({
   const footer = (
     <>
       {notice}
-      {hasSaveFailed && (
-        <Notice tone="negative" icon="alert-circle-outline" message={t('common.saveFailed')} />
-      )}
+      {hasSaveFailed && <Notice tone="negative" message={t('common.saveFailed')} />}
       {errorLabels.length > 0 && (
         <TextButton
           color="negative"

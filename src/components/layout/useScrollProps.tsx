@@ -27,6 +27,8 @@ export function useScrollProps(spinnerColor: ColorName = 'primary'): ScrollViewP
 
   return {
     keyboardShouldPersistTaps: 'handled',
+    // Lets a keyboard scroll a screen that has no controls.
+    tabIndex: 0,
     refreshControl: (
       <RefreshControl
         refreshing={isRefreshing}

@@ -3,7 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAccountState} from '../../hooks/useAccount';
-import {useAgeLabel} from '../../hooks/useAgeLabel';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {formatAge} from '../../utils/format';
 import {Notice} from '../Notice';
 import {SYNC_STATUS_APPEARANCE} from './SyncBadge';
 import {useSyncCounts} from './useSyncCounts';
@@ -13,7 +14,7 @@ export function SyncBanner(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnSyncStatusScreen = useRoute().name === 'SyncStatus';
-  const getAgeLabel = useAgeLabel();
+  const now = useCurrentTime();
   const connection = useAccountState(state => state.connection);
   const lastPulledAt = useAccountState(state => state.lastPulledAt);
   const {pendingCount, refusedCount} = useSyncCounts();
@@ -27,9 +28,8 @@ export function SyncBanner(): ReactElement {
     if (pendingCount > 0) {
       return t('sync.banner.pending', {count: pendingCount});
     }
-    return lastPulledAt === null
-      ? ''
-      : t('sync.banner.lastUpdated', {age: getAgeLabel(lastPulledAt)});
+    const age = lastPulledAt && formatAge(lastPulledAt, now);
+    return age ? t('sync.banner.lastUpdated', {age}) : t('sync.banner.savedLocally');
   }
 
   return (
@@ -39,7 +39,7 @@ export function SyncBanner(): ReactElement {
           <Notice
             tone="warning"
             icon="cloud-off-outline"
-            message={`${t(`sync.banner.${connection}`)} ${getConnectionDetail()}`.trim()}
+            message={`${t(`sync.banner.${connection}`)} ${getConnectionDetail()}`}
             action={
               linksToPending
                 ? {label: t('sync.banner.seeChanges'), onPress: openSyncStatus}

@@ -37,6 +37,7 @@ export function EmailField<Values extends FieldValues>(
   return (
     <AuthField
       label={t('auth.email')}
+      placeholder={t('auth.emailPlaceholder')}
       keyboardType="email-address"
       autoComplete="email"
       // Password managers pair a password with a field of this type.

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {Caption} from '../../components/Caption';
 import {Stack} from '../../components/layout/Stack';
 import {useServices} from '../../contexts/ServicesContext';
 import {useSession} from '../../contexts/SessionContext';
@@ -30,9 +30,7 @@ export function PlatformSignInSection(): ReactElement {
 
   return (
     <Stack>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t('auth.or')}
-      </AppText>
+      <Caption align="center">{t('auth.or')}</Caption>
       <Button
         variant="platform"
         icon={platformSignIn.provider}

@@ -43,7 +43,7 @@ export function ResetCodeForm({email, onChangeEmail}: ResetCodeFormProps): React
   async function resendCode(): Promise<void> {
     setIsResending(true);
     await requestPasswordReset(email).then(
-      () => showToast(t('auth.reset.codeResent')),
+      () => showToast(t('auth.reset.codeResent'), 'positive'),
       showAuthError,
     );
     setIsResending(false);

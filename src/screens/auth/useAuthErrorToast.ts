@@ -27,6 +27,6 @@ export function useAuthErrorToast(
   const {showToast} = useToast();
   return error => {
     haptics.trigger('error');
-    showToast(t(getMessageKey(error, fallbackKey)));
+    showToast(t(getMessageKey(error, fallbackKey)), 'negative');
   };
 }

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {HeroScreen} from '../../components/layout/HeroScreen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import {TrendCard} from '../trends/TrendCard';
 import {DashboardHero, DashboardToolbar} from './DashboardHero';
@@ -19,18 +18,14 @@ function EmptyDashboard(): ReactElement {
   return (
     <>
       <ScreenHeader title={t('dashboard.title')} />
-      <ScrollScreen>
-        <NoPropertiesState
-          title={t('dashboard.empty.title')}
-          message={t('dashboard.empty.message')}>
-          <Button
-            variant="secondary"
-            icon="table-arrow-down"
-            label={t('common.screens.Import')}
-            onPress={() => navigation.navigate('Import')}
-          />
-        </NoPropertiesState>
-      </ScrollScreen>
+      <NoPropertiesScreen title={t('dashboard.empty.title')} message={t('dashboard.empty.message')}>
+        <Button
+          variant="secondary"
+          icon="table-arrow-down"
+          label={t('common.screens.Import')}
+          onPress={() => navigation.navigate('Import')}
+        />
+      </NoPropertiesScreen>
     </>
   );
 }

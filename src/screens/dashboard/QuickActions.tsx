@@ -19,6 +19,7 @@ export function QuickActions(): ReactElement {
         <Touchable
           key={name}
           aria-label={t(`dashboard.actions.${name}`)}
+          accessibilityHint={lockedFeature ? t('common.locked.message') : undefined}
           onPress={openCalculator}
           style={styles.action}>
           <View style={[styles.iconTile, {backgroundColor: colors.heroTile}]}>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {Columns} from '../../components/layout/Columns';
 import {LockBadge} from '../../components/LockBadge';
@@ -16,6 +17,9 @@ import {useEntitlement} from '../../hooks/useEntitlement';
 import {useOpenFeature} from '../../hooks/useOpenFeature';
 import {formatPounds} from '../../utils/format';
 import {useCurrentTaxEstimate} from '../tax/useCurrentTaxEstimate';
+
+/** Fits an eight-digit amount. */
+const MIN_CARD_WIDTH = 156;
 
 function TaxSummary(): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'dashboard.tax'});
@@ -71,9 +75,7 @@ function LockedSummary({feature}: {feature: Extract<Feature, 'tax' | 'stressTest
   return (
     <>
       <AppText variant="subtitle">{t(`analysis.${feature}.title`)}</AppText>
-      <AppText variant="caption" color="textSecondary" style={styles.growing}>
-        {t(`analysis.${feature}.subtitle`)}
-      </AppText>
+      <Caption style={styles.growing}>{t(`analysis.${feature}.subtitle`)}</Caption>
       <LockBadge feature={feature} />
     </>
   );
@@ -83,7 +85,7 @@ export function TaxAndRiskCards(): ReactElement {
   const {tier} = useEntitlement();
   const openFeature = useOpenFeature();
   return (
-    <Columns>
+    <Columns minColumnWidth={MIN_CARD_WIDTH}>
       <Card onPress={() => openFeature('tax')} style={[styles.growing, styles.card]}>
         {hasFeature(tier, 'tax') ? <TaxSummary /> : <LockedSummary feature="tax" />}
       </Card>

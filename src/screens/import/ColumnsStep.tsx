@@ -75,7 +75,7 @@ export function ColumnsStep({sheet, review, onBack, onClose}: ColumnsStepProps):
           })}
         />
       )}
-      <Card title={t('import.columns.title')}>
+      <Card>
         <AppText color="textSecondary">{t('import.columns.message')}</AppText>
         {sheet.headers.map((header, index) => {
           const exampleCell = sheet.rows.find(row => row.cells[index])?.cells[index];

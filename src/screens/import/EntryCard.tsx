@@ -1,10 +1,10 @@
-import type {TFunction} from 'i18next';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
 import {Row} from '../../components/layout/Row';
@@ -14,8 +14,8 @@ import type {EntryStatus, PreviewItem} from '../../domain/import/preview';
 import type {MortgageDraft, PropertyDraft} from '../../domain/import/types';
 import {useToday} from '../../hooks/useToday';
 import {LIMITS} from '../../services/generated/limits';
-import {formatAmountInput, formatDate, formatRatePct} from '../../utils/format';
 import type {DraftSelection} from './DraftStep';
+import {summariseMortgage, summariseProperty} from './draftSummaries';
 import {describeAssumptions, describeProblem, truncateCell} from './importText';
 
 const BADGE_BY_STATUS: Record<EntryStatus, {tone: Tone; icon: IconName}> = {
@@ -25,38 +25,6 @@ const BADGE_BY_STATUS: Record<EntryStatus, {tone: Tone; icon: IconName}> = {
   excluded: {tone: 'neutral', icon: 'minus'},
   overLimit: {tone: 'neutral', icon: 'lock-outline'},
 };
-
-function summariseProperty(t: TFunction, {fields}: PropertyDraft): string[] {
-  return fields
-    ? [
-        t('import.entry.bought', {
-          date: formatDate(fields.purchaseDate),
-          price: formatAmountInput(fields.purchasePrice),
-        }),
-        [
-          t(`common.propertyTypes.${fields.type}`),
-          t(`common.ownership.${fields.ownership}`),
-          ...(fields.ownershipSharePct < 100
-            ? [t('common.shareValue', {share: fields.ownershipSharePct})]
-            : []),
-          t('import.entry.rent', {rent: formatAmountInput(fields.monthlyRent)}),
-        ].join(' · '),
-      ]
-    : [];
-}
-
-function summariseMortgage(t: TFunction, {fields}: MortgageDraft): string[] {
-  if (!fields) {
-    return [];
-  }
-  const amount = t('import.entry.mortgageSummary', {
-    balance: formatAmountInput(fields.balance),
-    rate: formatRatePct(fields.ratePct),
-  });
-  return [
-    `${amount} · ${t(`forms.mortgage.repaymentMethods.${fields.repayment ? 'repayment' : 'interestOnly'}`)}`,
-  ];
-}
 
 interface DraftSummaryProps extends PropsWithChildren {
   title: string;
@@ -138,9 +106,7 @@ export function EntryCard({
           <Badge label={t(`import.entry.statuses.${status}`)} {...BADGE_BY_STATUS[status]} />
         </Row>
         <Row>
-          <AppText variant="caption" color="textSecondary" style={styles.shrinking}>
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
+          <Caption style={styles.shrinking}>{details.filter(Boolean).join(' · ')}</Caption>
           {(status === 'ready' || status === 'excluded') && (
             <TextButton
               label={t(`import.entry.${toggleAction}`)}

@@ -1,4 +1,6 @@
+import type {ParseKeys} from 'i18next';
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLeaveGuard} from '../../components/forms/useLeaveGuard';
 import {findContestedColumns} from '../../domain/import/columns';
@@ -9,6 +11,7 @@ import {DraftStep, type DraftSelection} from './DraftStep';
 import type {ImportFile} from './FileStep';
 import {PreviewStep} from './PreviewStep';
 import {useImportReview} from './useImportReview';
+import {useStepHeader} from './useStepHeader';
 
 interface ImportReviewProps {
   file: ImportFile;
@@ -16,8 +19,16 @@ interface ImportReviewProps {
   onImported(records: ImportRecords): void;
 }
 
+function getTitleKey(selection: DraftSelection | null, isMatchingColumns: boolean): ParseKeys {
+  if (selection) {
+    return selection.mortgage ? 'common.screens.EditMortgage' : 'common.screens.EditProperty';
+  }
+  return isMatchingColumns ? 'import.columns.title' : 'import.preview.title';
+}
+
 /** The preview, with the column and row editors laid over it so that it keeps its scroll position. */
 export function ImportReview({file, onBack, onImported}: ImportReviewProps): ReactElement {
+  const {t} = useTranslation();
   const {colors} = useAppTheme();
   const review = useImportReview(file.sheet);
   const hasAddressColumn = review.mapping.includes('addressLine');
@@ -26,6 +37,7 @@ export function ImportReview({file, onBack, onImported}: ImportReviewProps): Rea
   );
   const [selection, setSelection] = useState<DraftSelection | null>(null);
   const isEditorOpen = isMatchingColumns || selection !== null;
+  useStepHeader(t(getTitleKey(selection, isMatchingColumns)));
   // An open editor handles going back itself.
   useLeaveGuard(!isEditorOpen && review.hasEdits, isEditorOpen ? undefined : onBack);
 

@@ -100,9 +100,7 @@ export function PreviewStep({
         header={header}
       />
       <FooterBar>
-        {saveStatus === 'failed' && (
-          <Notice tone="negative" icon="alert-circle-outline" message={t('common.saveFailed')} />
-        )}
+        {saveStatus === 'failed' && <Notice tone="negative" message={t('common.saveFailed')} />}
         <Button
           label={t('import.preview.confirm', {count: counts.ready})}
           disabled={counts.ready === 0}

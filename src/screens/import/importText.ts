@@ -29,6 +29,9 @@ function describeCause(t: TFunction, {code}: RowProblem): string {
     case 'choiceUnknown':
     case 'rowsDisagree':
     case 'extraCells':
+    case 'headersDiffer':
+    case 'periodAmbiguous':
+    case 'depositMayBeTenancy':
       return t(`import.problems.${code}`);
     default:
       return describeFieldError(t, code);

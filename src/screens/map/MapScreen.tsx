@@ -5,9 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Row} from '../../components/layout/Row';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
 import {SHEET_OVERLAP} from '../../components/map/useFittedCamera';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {Notice} from '../../components/Notice';
 import {TextButton} from '../../components/TextButton';
 import {radii, spacing} from '../../constants/theme';
@@ -33,9 +32,7 @@ export function MapScreen(): ReactElement {
       {holdings.length > 0 ? (
         <ListWithoutMap onRetry={() => setHasMapFailed(false)} />
       ) : (
-        <ScrollScreen>
-          <NoPropertiesState title={t('map.empty.title')} message={t('map.empty.message')} />
-        </ScrollScreen>
+        <NoPropertiesScreen title={t('map.empty.title')} message={t('map.empty.message')} />
       )}
     </>
   );

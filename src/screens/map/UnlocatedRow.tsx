@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {ListRow} from '../../components/ListRow';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import type {Property} from '../../domain/types';
@@ -43,9 +44,7 @@ export function UnlocatedRow({property, isReadOnly}: UnlocatedRowProps): ReactEl
         )
       }
       onPress={openProperty}>
-      <AppText variant="caption" color="textSecondary">
-        {t(isPending ? pendingKey : 'map.notFound', {postcode})}
-      </AppText>
+      <Caption>{t(isPending ? pendingKey : 'map.notFound', {postcode})}</Caption>
       <SyncBadge recordId={propertyId} />
     </ListRow>
   );

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useFormContext, type UseFieldArrayReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {PercentField} from '../../components/fields/NumberFields';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Stepper} from '../../components/forms/Stepper';
-import {getErcPeriod} from '../../domain/validation/mortgageEdit';
+import {getErcPeriod} from '../../domain/erc';
 import type {MortgageValues} from '../../domain/validation/mortgageSchema';
 import {LIMITS} from '../../services/generated/limits';
 import {formatDate} from '../../utils/format';
@@ -44,9 +44,7 @@ export function ErcScheduleCard({ercYears, fixEnd}: ErcScheduleCardProps): React
 
   return (
     <Card title={t('forms.labels.ercPctByYear')}>
-      <AppText variant="caption" color="textSecondary">
-        {t('forms.mortgage.ercHint')}
-      </AppText>
+      <Caption>{t('forms.mortgage.ercHint')}</Caption>
       <Stepper
         label={t('forms.mortgage.ercYears')}
         count={yearCount}

@@ -115,11 +115,11 @@ export function useMortgageEditor(
     setIsDeleting(true);
     try {
       await deleteMortgage(mortgage.id);
-      showToast(t('forms.mortgage.deleted'));
+      showToast(t('forms.mortgage.deleted'), 'positive');
       closeForm();
     } catch {
       setIsDeleting(false);
-      showToast(t('common.saveFailed'));
+      showToast(t('common.saveFailed'), 'negative');
     }
   }
 

@@ -11,6 +11,7 @@ import {Stack} from '../../components/layout/Stack';
 import {ListRow} from '../../components/ListRow';
 import {radii, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 
 const POINTS = [
   {name: 'estimates', icon: 'calculator-variant-outline'},
@@ -22,20 +23,27 @@ export function DisclaimerScreen({onAccept}: {onAccept(): void}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.screen, {backgroundColor: colors.hero, paddingTop: insets.top}]}>
       <StatusBar barStyle="light-content" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <Stack gap={spacing.lg} style={styles.hero}>
-          <Logo size={44} />
+          {!isShortWindow && <Logo size={44} />}
           <AppText role="heading" variant="headline" color="onHero">
             {t('onboarding.welcome')}
           </AppText>
-          <AppText variant="bodyLarge" color="onHeroSecondary">
-            {t('onboarding.summary')}
-          </AppText>
+          {!isShortWindow && (
+            <AppText variant="bodyLarge" color="onHeroSecondary">
+              {t('onboarding.summary')}
+            </AppText>
+          )}
         </Stack>
-        <Houses />
+        {!isShortWindow && (
+          <View style={styles.street}>
+            <Houses />
+          </View>
+        )}
         <View style={[styles.sheet, {backgroundColor: colors.surface}]}>
           <AppText role="heading" variant="title">
             {t('onboarding.title')}
@@ -61,8 +69,8 @@ const styles = StyleSheet.create({
   screen: {flex: 1},
   content: {flexGrow: 1},
   hero: {flexGrow: 1, justifyContent: 'center', padding: spacing.xl},
+  street: {marginBottom: -spacing.lg},
   sheet: {
-    marginTop: -spacing.lg,
     padding: spacing.xl,
     paddingBottom: spacing.sm,
     borderTopLeftRadius: radii.sheet,

@@ -5,13 +5,13 @@ import {ErrorState} from '../../components/ErrorState';
 import {StandaloneScreen} from '../../components/layout/StandaloneScreen';
 import {SkeletonRows} from '../../components/Skeleton';
 import {TextButton} from '../../components/TextButton';
-import {useSession} from '../../contexts/SessionContext';
 import {useAccountActions, useAccountState} from '../../hooks/useAccount';
+import {useSignOut} from '../../hooks/useSignOut';
 
 /** Shown until this device has pulled the account once. */
 export function FirstLoadScreen(): ReactElement {
   const {t} = useTranslation();
-  const {signOut} = useSession();
+  const signOut = useSignOut();
   const {synchronise} = useAccountActions();
   const connection = useAccountState(state => state.connection);
   const isSyncing = useAccountState(state => state.isSyncing);
@@ -35,7 +35,7 @@ export function FirstLoadScreen(): ReactElement {
         isRetrying={isSyncing}
         onRetry={synchronise}
       />
-      <TextButton label={t('onboarding.firstLoad.signOut')} onPress={signOut} />
+      <TextButton label={t('settings.signOut.title')} onPress={signOut} />
     </StandaloneScreen>
   );
 }

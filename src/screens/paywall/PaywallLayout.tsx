@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {HeroStatusBar} from '../../components/layout/HeroStatusBar';
 import {Stack} from '../../components/layout/Stack';
+import {LegalLinks} from '../../components/LegalLinks';
 import {SyncBanner} from '../../components/sync/SyncBanner';
 import {spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
@@ -27,6 +28,7 @@ export function PaywallLayout({
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
+  const legalLinks = <LegalLinks prefix={t('paywall.renewalTerms')} />;
 
   return (
     <View style={[styles.screen, {backgroundColor: colors.background}]}>
@@ -45,9 +47,21 @@ export function PaywallLayout({
           <SyncBanner />
           {children}
           {isShortWindow && <AppText color="textSecondary">{t('paywall.intro')}</AppText>}
+          {isShortWindow && legalLinks}
         </Stack>
       </ScrollView>
-      <View style={[styles.footer, {paddingBottom: insets.bottom}]}>{footer}</View>
+      <View
+        style={[
+          styles.footer,
+          {
+            paddingBottom: insets.bottom,
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+          },
+        ]}>
+        {footer}
+        {!isShortWindow && legalLinks}
+      </View>
     </View>
   );
 }
@@ -56,7 +70,7 @@ const styles = StyleSheet.create({
   screen: {flex: 1},
   growing: {flexGrow: 1},
   toolbar: {alignItems: 'flex-end', paddingHorizontal: spacing.xs},
-  hero: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xl},
+  hero: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   body: {padding: spacing.lg},
-  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1},
 });

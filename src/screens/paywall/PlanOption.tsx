@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/layout/Row';
 import {Touchable} from '../../components/Touchable';
@@ -61,9 +62,7 @@ export function PlanOption({plan, isSelected, isCurrent, onSelect}: PlanOptionPr
             <AppText variant="title" align="right">
               {plan.displayPrice}
             </AppText>
-            <AppText variant="caption" color="textSecondary" align="right">
-              {t('paywall.period')}
-            </AppText>
+            <Caption align="right">{t('paywall.period')}</Caption>
           </View>
         </Row>
         {features.map(feature => (

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Stack} from '../../components/layout/Stack';
-import {LegalLinks} from '../../components/LegalLinks';
 import {Notice} from '../../components/Notice';
 import {TextButton} from '../../components/TextButton';
 import {useToast} from '../../contexts/ToastContext';
@@ -24,7 +23,7 @@ export function PurchaseFooter({plan}: {plan: StorePlan | undefined}): ReactElem
   const {runningOperation, startPurchase, startRestore} = usePurchaseFlow(outcome => {
     // A confirmed plan closes this screen. The stored receipt represents an unconfirmed one.
     if (outcome.status === 'confirmed') {
-      showToast(describeOutcome(t, outcome));
+      showToast(describeOutcome(t, outcome), TONE_BY_OUTCOME[outcome.status]);
     } else if (outcome.status !== 'unconfirmed') {
       setLastOutcome(outcome);
     }
@@ -73,7 +72,6 @@ export function PurchaseFooter({plan}: {plan: StorePlan | undefined}): ReactElem
           void startRestore();
         }}
       />
-      <LegalLinks prefix={t('paywall.renewalTerms')} />
     </View>
   );
 }

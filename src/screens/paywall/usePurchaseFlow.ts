@@ -6,7 +6,7 @@ import {purchasePlan, restorePlan, type PurchaseOutcome} from '../../services/bi
 
 type Operation = 'purchase' | 'restore';
 
-export interface PurchaseFlow {
+interface PurchaseFlow {
   runningOperation: Operation | null;
   startPurchase(tier: PaidTier): Promise<void>;
   startRestore(): Promise<void>;

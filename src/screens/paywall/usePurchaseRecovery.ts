@@ -5,7 +5,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useToast} from '../../contexts/ToastContext';
 import {useAccountActions, useAccountState} from '../../hooks/useAccount';
 import {confirmReceipt} from '../../services/billing/confirmReceipt';
-import {describeOutcome} from './purchaseOutcomes';
+import {describeOutcome, TONE_BY_OUTCOME} from './purchaseOutcomes';
 
 /** Longer than the request timeout, so that two attempts do not overlap. */
 const RETRY_INTERVAL_MS = 15_000;
@@ -27,7 +27,7 @@ export function usePurchaseRecovery(): void {
     if (unconfirmedReceipt !== null) {
       const confirmation = await confirmReceipt(actions, unconfirmedReceipt);
       if (confirmation.status !== 'unconfirmed') {
-        showToast(describeOutcome(t, confirmation));
+        showToast(describeOutcome(t, confirmation), TONE_BY_OUTCOME[confirmation.status]);
       }
       return;
     }

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {ErrorState} from '../../components/ErrorState';
 import {ListScreen} from '../../components/layout/ListScreen';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
@@ -31,14 +32,10 @@ function SaleRow({sale}: {sale: ComparableSale}): ReactElement {
       accessory={
         <View style={styles.prices}>
           <AppText variant="subtitle">{formatPounds(sale.priceToday)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('soldFor', {price: formatPounds(sale.price)})}
-          </AppText>
+          <Caption>{t('soldFor', {price: formatPounds(sale.price)})}</Caption>
         </View>
       }>
-      <AppText variant="caption" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
+      <Caption>{details.filter(Boolean).join(' · ')}</Caption>
     </ListRow>
   );
 }
@@ -108,16 +105,12 @@ export function ComparablesScreen({route}: ScreenProps<'Comparables'>): ReactEle
           detail={t('property.comparables.method')}
         />
       }
-      footer={
-        <AppText variant="caption" color="textSecondary">
-          {t('property.comparables.attribution', {year})}
-        </AppText>
-      }
+      footer={<Caption>{t('property.comparables.attribution', {year})}</Caption>}
       hasDisclaimer
     />
   );
 }
 
 const styles = StyleSheet.create({
-  prices: {alignItems: 'flex-end', maxWidth: '50%'},
+  prices: {alignItems: 'flex-end'},
 });

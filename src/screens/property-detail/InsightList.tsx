@@ -62,6 +62,7 @@ function InsightRow({holding, insight}: HoldingProps & {insight: Insight}): Reac
     change: getPaymentChangeLabel(amount),
     date: date && formatDate(date),
     cover: formatCover(ratio),
+    ltv: formatPercent(holding.ltv, 1),
     ltvBand: formatPercent(ratio),
     otherReturn: formatPercent(ratio, 1),
     ownReturn: formatPercent(holding.returnOnEquity ?? 0, 1),

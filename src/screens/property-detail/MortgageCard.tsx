@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {FixStatusBadge} from '../../components/FixStatusBadge';
 import {Row} from '../../components/layout/Row';
@@ -35,9 +36,7 @@ export function MortgageCard({position, onPress}: MortgageCardProps): ReactEleme
       <Row isWrapping>
         <View style={styles.summary}>
           <AppText variant="subtitle">{`${formatPounds(balance)} · ${mortgage.lender}`}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {terms}
-          </AppText>
+          <Caption>{terms}</Caption>
           <SyncBadge recordId={mortgage.id} />
         </View>
         <FixStatusBadge status={fixStatus} />
@@ -50,18 +49,18 @@ export function MortgageCard({position, onPress}: MortgageCardProps): ReactEleme
       )}
       <Row isWrapping>
         {fixEnd !== null && (
-          <AppText variant="caption" color="textSecondary">
+          <Caption>
             {t(isExpired ? 'fixEnded' : 'fixEnds', {
               date: formatDate(fixEnd),
               context: rateType === 'tracker' ? 'tracker' : undefined,
             })}
-          </AppText>
+          </Caption>
         )}
-        <AppText variant="caption" color="textSecondary">
+        <Caption>
           {fixEnd !== null && followOnRatePct !== null && !isExpired
             ? t('followOn', {rate: formatRatePct(followOnRatePct)})
             : t('termEnds', {date: formatDate(mortgage.termEnd)})}
-        </AppText>
+        </Caption>
       </Row>
       {isTermOverdue(position, today) && (
         <Notice

@@ -35,7 +35,7 @@ export function ProSection({holding}: HoldingProps): ReactElement {
   }
   return (
     <>
-      <PropertyEquityCard propertyId={holding.property.id} />
+      <PropertyEquityCard holding={holding} />
       <InsightList holding={holding} />
     </>
   );

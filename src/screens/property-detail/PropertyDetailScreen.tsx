@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {PlanLimitNotice} from '../../components/forms/FormNotices';
 import {HeroScreen} from '../../components/layout/HeroScreen';
 import {Notice} from '../../components/Notice';
 import {CALCULATOR_ICONS} from '../../constants/icons';
-import {getLowestTierForPropertyCount} from '../../domain/plans';
 import {useAccountState} from '../../hooks/useAccount';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useHolding} from '../../hooks/useHolding';
@@ -23,7 +23,7 @@ export function PropertyDetailScreen({
   route,
 }: ScreenProps<'PropertyDetail'>): ReactElement {
   const {t} = useTranslation();
-  const {propertyId} = route.params;
+  const {propertyId, isNew = false} = route.params;
   const holding = useHolding(propertyId);
   const propertyCount = useAccountState(state => state.properties.length);
   const {propertyLimit, readOnlyPropertyIds} = useEntitlement();
@@ -32,18 +32,27 @@ export function PropertyDetailScreen({
   if (!holding) {
     return <DeletedPropertyState />;
   }
-  const openUpgrade = (): void =>
-    navigation.navigate('Upgrade', {requiredTier: getLowestTierForPropertyCount(propertyCount)});
+  const {property, positions} = holding;
+  const lacksMortgage = positions.length === 0 && property.deposit < property.purchasePrice;
+
   return (
     <HeroScreen
       toolbar={<PropertyToolbar holding={holding} isReadOnly={isReadOnly} />}
       hero={<PropertyHero holding={holding} />}>
       {isReadOnly && (
-        <Notice
-          tone="warning"
-          icon="lock-outline"
+        <PlanLimitNotice
           message={t('property.readOnly', {limit: propertyLimit})}
-          action={{label: t('common.seePlans'), onPress: openUpgrade}}
+          requiredPropertyCount={propertyCount}
+        />
+      )}
+      {isNew && lacksMortgage && (
+        <Notice
+          tone="positive"
+          message={t('property.mortgages.prompt')}
+          action={{
+            label: t('property.mortgages.promptAction'),
+            onPress: () => navigation.navigate('MortgageForm', {propertyId}),
+          }}
         />
       )}
       <ValuationCard holding={holding} isReadOnly={isReadOnly} />

@@ -31,9 +31,9 @@ export function PropertyToolbar({holding, isReadOnly}: EditableHoldingProps): Re
     try {
       await deleteProperty(property.id);
       navigation.goBack();
-      showToast(t('property.delete.done'));
+      showToast(t('property.delete.done'), 'positive');
     } catch {
-      showToast(t('common.saveFailed'));
+      showToast(t('common.saveFailed'), 'negative');
     }
   }
 

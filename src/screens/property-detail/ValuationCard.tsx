@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/layout/Row';
 import {Stat} from '../../components/Stat';
@@ -41,7 +41,7 @@ function ValuationFooter({holding}: HoldingProps): ReactElement | null {
   function retryValuation(): void {
     refreshValuation(propertyId).then(
       () => showToast(t('property.valuation.retryQueued')),
-      () => showToast(t('property.valuation.retryFailed')),
+      () => showToast(t('property.valuation.retryFailed'), 'negative'),
     );
   }
 
@@ -49,11 +49,11 @@ function ValuationFooter({holding}: HoldingProps): ReactElement | null {
     <>
       <Divider bold />
       <Row isWrapping style={styles.footer}>
-        <AppText variant="caption" color="textSecondary">
+        <Caption>
           {t('property.valuation.updated', {
             age: getAgeLabel(getEvidenceFetchedAt(market) ?? market.computedAt),
           })}
-        </AppText>
+        </Caption>
         {hasFailedSource && <TextButton label={t('common.tryAgain')} onPress={retryValuation} />}
         {registry.saleCount > 0 && (
           <TextButton

@@ -4,9 +4,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Icon, type IconName} from '../../components/Icon';
 import {Row} from '../../components/layout/Row';
 import {TextButton} from '../../components/TextButton';
+import {spacing} from '../../constants/theme';
 import type {Holding} from '../../domain/portfolio';
 import {roundToPounds} from '../../domain/rounding';
 import {formatPounds} from '../../utils/format';
@@ -25,7 +27,7 @@ function SourceRow({icon, title, description, value, addAction}: SourceRowProps)
   const {t} = useTranslation();
   const valueText = value === null ? '' : formatPounds(value);
   return (
-    <Row>
+    <Row style={styles.row}>
       <Icon name={icon} size={20} color="textSecondary" />
       <View
         accessible
@@ -33,12 +35,12 @@ function SourceRow({icon, title, description, value, addAction}: SourceRowProps)
         aria-label={`${title}: ${[valueText, description].filter(Boolean).join(', ')}`}
         style={styles.text}>
         <Row isWrapping>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
           <AppText variant="bodyStrong">{valueText}</AppText>
         </Row>
-        <AppText variant="caption" color="textSecondary">
-          {description}
-        </AppText>
+        <Caption>{description}</Caption>
       </View>
       {addAction && (
         <TextButton
@@ -158,6 +160,8 @@ export function ValuationSources({holding, isReadOnly}: EditableHoldingProps): R
 }
 
 const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start'},
   text: {flex: 1},
-  addButton: {alignItems: 'flex-end', marginVertical: -4},
+  title: {flexShrink: 1},
+  addButton: {alignItems: 'flex-end', alignSelf: 'center', marginVertical: -spacing.xs},
 });

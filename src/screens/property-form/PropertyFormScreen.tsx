@@ -59,7 +59,7 @@ export function PropertyFormScreen({navigation, route}: ScreenProps<'PropertyFor
     if (savedProperty) {
       navigation.goBack();
     } else {
-      navigation.replace('PropertyDetail', {propertyId: newPropertyId});
+      navigation.replace('PropertyDetail', {propertyId: newPropertyId, isNew: true});
     }
   }
 

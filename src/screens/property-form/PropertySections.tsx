@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {FieldMessage} from '../../components/fields/FieldFrame';
 import {AmountField, PercentField} from '../../components/fields/NumberFields';
@@ -11,7 +10,7 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {Stepper} from '../../components/forms/Stepper';
 import {useFormField} from '../../components/forms/useFormField';
 import {Columns} from '../../components/layout/Columns';
-import {OWNERSHIPS} from '../../domain/validation/propertySchema';
+import {OWNERSHIPS} from '../../domain/ownership';
 import {useToday} from '../../hooks/useToday';
 import {LIMITS} from '../../services/generated/limits';
 import {PostcodeField} from './PostcodeField';
@@ -51,20 +50,20 @@ export function PropertySections({
       </Card>
 
       <Card title={t('forms.property.purchase')}>
-        <Columns>
-          <FormDateField name="purchaseDate" maximumDate={today} />
-          <FormTextField as={AmountField} name="purchasePrice" nextField="deposit" />
-          <FormTextField as={AmountField} name="deposit" nextField="purchaseCosts" />
-          <FormTextField
-            as={AmountField}
-            name="purchaseCosts"
-            placeholder="£0"
-            nextField="ownershipSharePct"
-          />
-        </Columns>
-        <AppText variant="caption" color="textSecondary">
-          {t('forms.property.purchaseHint')}
-        </AppText>
+        <View>
+          <Columns>
+            <FormDateField name="purchaseDate" maximumDate={today} />
+            <FormTextField as={AmountField} name="purchasePrice" nextField="deposit" />
+            <FormTextField as={AmountField} name="deposit" nextField="purchaseCosts" />
+            <FormTextField
+              as={AmountField}
+              name="purchaseCosts"
+              placeholder="£0"
+              nextField="ownershipSharePct"
+            />
+          </Columns>
+          <FieldMessage hint={t('forms.property.purchaseHint')} />
+        </View>
         <FormChoiceField
           name="ownership"
           options={OWNERSHIPS.map(value => ({value, label: t(`common.ownership.${value}`)}))}
@@ -78,18 +77,18 @@ export function PropertySections({
       </Card>
 
       <Card title={t('forms.property.letting')}>
-        <Columns>
-          <FormTextField as={AmountField} name="monthlyRent" nextField="monthlyCosts" />
-          <FormTextField
-            as={AmountField}
-            name="monthlyCosts"
-            placeholder="£0"
-            nextField="ownValue"
-          />
-        </Columns>
-        <AppText variant="caption" color="textSecondary">
-          {t('forms.property.costsHint')}
-        </AppText>
+        <View>
+          <Columns>
+            <FormTextField as={AmountField} name="monthlyRent" nextField="monthlyCosts" />
+            <FormTextField
+              as={AmountField}
+              name="monthlyCosts"
+              placeholder="£0"
+              nextField="ownValue"
+            />
+          </Columns>
+          <FieldMessage hint={t('forms.property.costsHint')} />
+        </View>
       </Card>
 
       <Card title={t('forms.property.optional')}>

@@ -4,8 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ListScreen} from '../../components/layout/ListScreen';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {PropertyRow} from '../../components/PropertyRow';
 import {StateMessage} from '../../components/StateMessage';
 import {usePortfolio} from '../../contexts/PortfolioContext';
@@ -50,12 +49,10 @@ export function PropertyListScreen({navigation}: ScreenProps<'PropertyList'>): R
 
   if (ownedHoldings.length === 0) {
     return (
-      <ScrollScreen>
-        <NoPropertiesState
-          title={t('dashboard.empty.title')}
-          message={t('dashboard.empty.message')}
-        />
-      </ScrollScreen>
+      <NoPropertiesScreen
+        title={t('dashboard.empty.title')}
+        message={t('dashboard.empty.message')}
+      />
     );
   }
   const summary = t('property.list.summary', {

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PropertySearchField} from '../../components/fields/PropertySearchField';
 import {SelectField} from '../../components/fields/SelectField';
-import {TextField} from '../../components/fields/TextField';
-import {Icon} from '../../components/Icon';
 import {Columns} from '../../components/layout/Columns';
 import {PillTabs, type Option} from '../../components/PillTabs';
 import {PROPERTY_SORTS, type PropertyQuery} from '../../domain/propertySearch';
@@ -22,13 +21,7 @@ export function PropertyQueryControls({query, onChange}: PropertyQueryControlsPr
   return (
     <>
       <Columns minColumnWidth={160}>
-        <TextField
-          label={t('property.list.search')}
-          placeholder={t('property.list.searchPlaceholder')}
-          fillColor="surface"
-          autoCorrect={false}
-          returnKeyType="search"
-          accessory={<Icon name="magnify" size={20} color="textSecondary" />}
+        <PropertySearchField
           value={query.searchText}
           onChangeText={searchText => onChange({...query, searchText})}
         />

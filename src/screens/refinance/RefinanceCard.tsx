@@ -5,13 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {FixStatusBadge} from '../../components/FixStatusBadge';
-import {Columns} from '../../components/layout/Columns';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import {LineItem} from '../../components/LineItem';
-import {Stat} from '../../components/Stat';
+import {StatColumns} from '../../components/StatColumns';
 import {radii, spacing} from '../../constants/theme';
 import {addDaysToDate, countDaysBetween} from '../../domain/dates';
 import type {MortgagePosition} from '../../domain/mortgage';
@@ -55,21 +55,21 @@ function RefinanceHeading({option, rank, today}: RefinanceCardProps): ReactEleme
       t('refinance.wholeProperty', {share: property.ownershipSharePct}),
   ].filter(Boolean);
   return (
-    <Row>
+    <Row style={styles.heading}>
       <View style={[styles.rank, {backgroundColor: colors.positiveContainer}]}>
-        <AppText variant="bodyStrong" color="positive">
+        <AppText variant="bodyStrong" color="positive" maxFontSizeMultiplier={1.3}>
           {rank}
         </AppText>
       </View>
-      <Row isWrapping style={styles.heading}>
-        <View style={styles.headingText}>
-          <AppText variant="subtitle">{property.addressLine}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {lines.join('\n')}
+      <View style={styles.headingText}>
+        <Row isWrapping>
+          <AppText variant="subtitle" style={styles.address}>
+            {property.addressLine}
           </AppText>
-        </View>
-        <FixStatusBadge status={option.fixStatus} />
-      </Row>
+          <FixStatusBadge status={option.fixStatus} />
+        </Row>
+        <Caption>{lines.join('\n')}</Caption>
+      </View>
     </Row>
   );
 }
@@ -85,16 +85,18 @@ export function RefinanceCard({option, rank, today}: RefinanceCardProps): ReactE
     <Card onPress={() => navigation.navigate('PropertyDetail', {propertyId: holding.property.id})}>
       <RefinanceHeading option={option} rank={rank} today={today} />
       <Divider bold />
-      <Columns minColumnWidth={118}>
-        <Stat
-          label={t('saving')}
-          value={hasSaving ? formatPounds(annualSaving) : t('noneToday')}
-          valueColor={hasSaving ? 'positive' : 'textSecondary'}
-        />
-        <Stat label={t('releasable')} value={formatPounds(releasableEquity)} />
-      </Columns>
+      <StatColumns
+        stats={[
+          {
+            label: t('saving'),
+            value: hasSaving ? formatPounds(annualSaving) : t('noneToday'),
+            valueColor: hasSaving ? 'positive' : 'textSecondary',
+          },
+          {label: t('releasable'), value: formatPounds(releasableEquity)},
+        ]}
+      />
       {(holding.debt > 0 || rentLimit) && (
-        <Stack gap={spacing.xs}>
+        <Stack gap={spacing.sm}>
           {holding.debt > 0 && (
             <LineItem
               label={t('exitCharge')}
@@ -105,12 +107,13 @@ export function RefinanceCard({option, rank, today}: RefinanceCardProps): ReactE
             <LineItem label={t('atFixEnd')} value={getPaymentChangeLabel(fixEndPaymentChange)} />
           )}
           {rentLimit && (
-            <AppText variant="caption" color="textSecondary">
+            <Caption>
               {t(rentLimit.releasableEquity > 0 ? 'rentLimit' : 'rentLimitNone', {
                 loan: formatPounds(rentLimit.maximumLoan),
                 release: formatPounds(rentLimit.releasableEquity),
+                context: holding.debt === 0 ? 'unmortgaged' : undefined,
               })}
-            </AppText>
+            </Caption>
           )}
         </Stack>
       )}
@@ -122,11 +125,13 @@ const styles = StyleSheet.create({
   rank: {
     minWidth: 32,
     minHeight: 32,
+    marginTop: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.round,
   },
-  heading: {flex: 1},
-  headingText: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+  heading: {alignItems: 'flex-start'},
+  headingText: {flex: 1, gap: 2},
+  address: {flexShrink: 1},
 });

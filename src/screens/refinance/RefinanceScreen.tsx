@@ -1,24 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
+import {View} from 'react-native';
+import {Caption} from '../../components/Caption';
+import {FieldMessage} from '../../components/fields/FieldFrame';
 import {PercentField} from '../../components/fields/NumberFields';
+import {describeFieldError} from '../../components/forms/fieldErrors';
 import {IconButton} from '../../components/IconButton';
 import {Columns} from '../../components/layout/Columns';
 import {ListScreen} from '../../components/layout/ListScreen';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {Notice} from '../../components/Notice';
 import {usePortfolio} from '../../contexts/PortfolioContext';
+import {createDecimalField, ratePctField} from '../../domain/validation/fieldSchemas';
+import {useAccountState} from '../../hooks/useAccount';
+import {useNumberInput} from '../../hooks/useNumberInput';
+import {useSaveSettings} from '../../hooks/useSaveSettings';
 import {useToday} from '../../hooks/useToday';
-import {LIMITS} from '../../services/generated/limits';
 import {RefinanceCard} from './RefinanceCard';
 import {RefinanceSummaryCard} from './RefinanceSummaryCard';
-import {usePercentPreference} from './usePercentPreference';
 import {useRefinanceOptions} from './useRefinanceOptions';
 
-const MIN_TARGET_LTV_PCT = 10;
-const MAX_TARGET_LTV_PCT = 95;
+const targetLtvField = createDecimalField(10, 95, 'targetLtvOutOfRange');
 
 function RemindersButton(): ReactElement {
   const {t} = useTranslation();
@@ -33,12 +36,18 @@ function RemindersButton(): ReactElement {
 }
 
 export function RefinanceScreen(): ReactElement {
-  const {t} = useTranslation('translation', {keyPrefix: 'refinance'});
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const {holdings} = usePortfolio();
   const today = useToday();
-  const marketRate = usePercentPreference('marketRatePct', 0, LIMITS.maxRatePct);
-  const targetLtv = usePercentPreference('targetLtvPct', MIN_TARGET_LTV_PCT, MAX_TARGET_LTV_PCT);
+  const preferences = useAccountState(state => state.preferences);
+  const {savePreferences} = useSaveSettings();
+  const marketRate = useNumberInput(ratePctField, `${preferences.marketRatePct}%`, marketRatePct =>
+    savePreferences({marketRatePct}),
+  );
+  const targetLtv = useNumberInput(targetLtvField, `${preferences.targetLtvPct}%`, targetLtvPct =>
+    savePreferences({targetLtvPct}),
+  );
   const options = useRefinanceOptions(marketRate.value, targetLtv.value);
   useLayoutEffect(
     () => navigation.setOptions({headerRight: () => <RemindersButton />}),
@@ -47,9 +56,10 @@ export function RefinanceScreen(): ReactElement {
 
   if (holdings.length === 0) {
     return (
-      <ScrollScreen>
-        <NoPropertiesState title={t('empty.title')} message={t('empty.message')} />
-      </ScrollScreen>
+      <NoPropertiesScreen
+        title={t('refinance.empty.title')}
+        message={t('refinance.empty.message')}
+      />
     );
   }
   return (
@@ -57,26 +67,27 @@ export function RefinanceScreen(): ReactElement {
       layout="cards"
       header={
         <>
-          <Columns>
-            <PercentField
-              label={t('marketRate')}
-              fillColor="surface"
-              value={marketRate.text}
-              error={marketRate.error}
-              onChangeText={marketRate.changeText}
-            />
-            <PercentField
-              label={t('targetLtv')}
-              fillColor="surface"
-              value={targetLtv.text}
-              error={targetLtv.error}
-              onChangeText={targetLtv.changeText}
-            />
-          </Columns>
+          <View>
+            <Columns>
+              <PercentField
+                label={t('refinance.marketRate')}
+                fillColor="surface"
+                {...marketRate.fieldProps}
+                error={marketRate.fieldProps.error && describeFieldError(t, 'rateOutOfRange')}
+              />
+              <PercentField
+                label={t('refinance.targetLtv')}
+                fillColor="surface"
+                {...targetLtv.fieldProps}
+                error={targetLtv.fieldProps.error && describeFieldError(t, 'targetLtvOutOfRange')}
+              />
+            </Columns>
+            <FieldMessage hint={t('refinance.marketRateHint')} />
+          </View>
           {options.length > 0 ? (
             <RefinanceSummaryCard options={options} />
           ) : (
-            <Notice message={t('inputsNeeded')} />
+            <Notice message={t('refinance.inputsNeeded')} />
           )}
         </>
       }
@@ -85,13 +96,7 @@ export function RefinanceScreen(): ReactElement {
       renderItem={(option, index) => (
         <RefinanceCard option={option} rank={index + 1} today={today} />
       )}
-      footer={
-        options.length > 0 && (
-          <AppText variant="caption" color="textSecondary">
-            {t('assumptions')}
-          </AppText>
-        )
-      }
+      footer={options.length > 0 && <Caption>{t('refinance.assumptions')}</Caption>}
       hasDisclaimer
     />
   );

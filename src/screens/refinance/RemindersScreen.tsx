@@ -8,19 +8,18 @@ import {Notice} from '../../components/Notice';
 import {SectionHeader} from '../../components/SectionHeader';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import {useServices} from '../../contexts/ServicesContext';
-import {useToast} from '../../contexts/ToastContext';
 import {toIsoDate} from '../../domain/dates';
 import {listReminders} from '../../domain/reminders';
-import {useAccountActions, useAccountState} from '../../hooks/useAccount';
+import {useAccountState} from '../../hooks/useAccount';
 import {useNotificationPermission, useReminderPermissionRequest} from '../../hooks/useReminders';
+import {useSaveSettings} from '../../hooks/useSaveSettings';
 import {formatDate} from '../../utils/format';
 
 export function RemindersScreen(): ReactElement {
   const {t} = useTranslation();
   const {notificationScheduler, getCurrentTime} = useServices();
-  const {showToast} = useToast();
   const {holdings} = usePortfolio();
-  const {updatePreferences} = useAccountActions();
+  const {savePreferences} = useSaveSettings();
   const permission = useNotificationPermission();
   const requestPermission = useReminderPermissionRequest();
   const isEnabled =
@@ -31,7 +30,7 @@ export function RemindersScreen(): ReactElement {
   );
 
   function changeEnabled(areRemindersEnabled: boolean): void {
-    updatePreferences({areRemindersEnabled}).catch(() => showToast(t('common.saveFailed')));
+    savePreferences({areRemindersEnabled});
     if (areRemindersEnabled) {
       void requestPermission();
     }

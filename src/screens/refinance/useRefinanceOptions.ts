@@ -1,15 +1,19 @@
 import {useMemo} from 'react';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import {rankRefinanceOptions, type RefinanceOption} from '../../domain/refinance';
-import {getMarginalTaxBand, getTaxYear, selectRateTable} from '../../domain/tax';
-import {calculateRentalPools, getTaxpayer} from '../../domain/tax/portfolioTax';
+import {getTaxYear, selectRateTable} from '../../domain/tax';
+import {
+  calculateRentalPools,
+  getPortfolioTaxBand,
+  getTaxpayer,
+} from '../../domain/tax/portfolioTax';
 import {useAccountState} from '../../hooks/useAccount';
 import {useToday} from '../../hooks/useToday';
 
 /** Returns no options while an input is invalid. */
 export function useRefinanceOptions(
-  marketRatePct: number | null,
-  targetLtvPct: number | null,
+  marketRatePct: number | undefined,
+  targetLtvPct: number | undefined,
 ): RefinanceOption[] {
   const {holdings, ownedHoldings} = usePortfolio();
   const profile = useAccountState(state => state.profile);
@@ -22,17 +26,16 @@ export function useRefinanceOptions(
       return null;
     }
     const taxpayer = profile && getTaxpayer(profile);
-    const {annualRent, annualCosts} = calculateRentalPools(ownedHoldings).personal;
-    const taxablePropertyProfit = Math.max(0, annualRent - annualCosts);
+    const pools = calculateRentalPools(ownedHoldings);
     // An unknown band takes the stricter test, so the loan is never overstated.
     const isHigherRateTaxpayer =
-      !taxpayer || getMarginalTaxBand({...taxpayer, taxablePropertyProfit}, rateTable) !== 'basic';
+      !taxpayer || getPortfolioTaxBand({pools, taxpayer, rateTable}) !== 'basic';
     return {...rateTable.lending, isHigherRateTaxpayer};
   }, [ownedHoldings, profile, rateTables, today]);
 
   return useMemo(
     () =>
-      marketRatePct === null || targetLtvPct === null
+      marketRatePct === undefined || targetLtvPct === undefined
         ? []
         : rankRefinanceOptions(holdings, {marketRatePct, targetLtvPct, lenderTest}, today),
     [holdings, lenderTest, marketRatePct, targetLtvPct, today],

@@ -1,7 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextField} from '../../components/fields/TextField';
-import {Icon} from '../../components/Icon';
+import {PropertySearchField} from '../../components/fields/PropertySearchField';
 import {ListScreen} from '../../components/layout/ListScreen';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
@@ -44,15 +43,7 @@ export function PropertyChooser({
           )}
           <SectionHeader title={t('sale.chooser.title')} />
           {(holdings.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
-            <TextField
-              label={t('sale.chooser.search')}
-              value={searchText}
-              onChangeText={setSearchText}
-              fillColor="surface"
-              autoCorrect={false}
-              returnKeyType="search"
-              accessory={<Icon name="magnify" color="textSecondary" />}
-            />
+            <PropertySearchField value={searchText} onChangeText={setSearchText} />
           )}
         </>
       }
@@ -67,9 +58,10 @@ export function PropertyChooser({
       footer={
         matchingHoldings.length === 0 && (
           <StateMessage
-            icon="magnify"
-            title={t('sale.chooser.noMatchTitle')}
-            message={t('sale.chooser.noMatchMessage')}
+            icon="home-search-outline"
+            tone="neutral"
+            title={t('property.list.noMatches.title')}
+            message={t('property.list.noMatches.message')}
           />
         )
       }

@@ -1,5 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ExplanationCard} from '../../components/ExplanationCard';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import type {Holding} from '../../domain/portfolio';
@@ -7,7 +8,6 @@ import {calculateSale} from '../../domain/sale';
 import {getTaxYear, selectRateTable} from '../../domain/tax';
 import {calculateRentalPools} from '../../domain/tax/portfolioTax';
 import {useAccountState} from '../../hooks/useAccount';
-import {ExplanationCard} from '../tax/ExplanationCard';
 import {RatesUnavailableState} from '../tax/RatesUnavailableState';
 import {RateTableNotice} from '../tax/RateTableNotice';
 import {TaxpayerCard} from '../tax/TaxpayerCard';
@@ -49,7 +49,6 @@ export function SaleCalculator({ownedHolding}: {ownedHolding: Holding}): ReactEl
       {sale && <SaleTaxCard sale={sale} rateTable={rateTable} />}
       <RateTableNotice taxYear={taxYear} rateTable={rateTable} />
       <ExplanationCard
-        title={t('tax.assumptions.title')}
         paragraphs={[
           t('sale.assumptions.mortgage'),
           t('sale.assumptions.gain'),

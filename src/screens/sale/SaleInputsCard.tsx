@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {DateField} from '../../components/fields/DateField';
 import {AmountField, PercentField} from '../../components/fields/NumberFields';
@@ -24,11 +24,7 @@ export function SaleInputsCard({
         <PercentField label={t('sale.lines.agentFee')} {...form.agentFeePct.fieldProps} />
         <AmountField label={t('sale.lines.legalCosts')} {...form.legalCosts.fieldProps} />
       </Columns>
-      {property.ownershipSharePct < 100 && (
-        <AppText variant="caption" color="textSecondary">
-          {t('sale.inputs.wholeProperty')}
-        </AppText>
-      )}
+      {property.ownershipSharePct < 100 && <Caption>{t('sale.inputs.wholeProperty')}</Caption>}
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {PropertyChooser} from './PropertyChooser';
@@ -13,11 +12,7 @@ export function SaleScreen({navigation, route}: ScreenProps<'Sale'>): ReactEleme
   const requestedId = route.params?.propertyId;
 
   if (ownedHoldings.length === 0) {
-    return (
-      <ScrollScreen hasDisclaimer>
-        <NoPropertiesState title={t('sale.empty.title')} message={t('sale.empty.message')} />
-      </ScrollScreen>
-    );
+    return <NoPropertiesScreen title={t('sale.empty.title')} message={t('sale.empty.message')} />;
   }
 
   const ownedHolding =

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
-import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {LineItem} from '../../components/LineItem';
 import {Notice} from '../../components/Notice';
@@ -80,9 +80,7 @@ export function SaleTaxCard({
             label={t('sale.tax.estimated')}
             value={formatPounds(tax.incrementalCorporationTax)}
           />
-          <AppText variant="caption" color="textSecondary">
-            {t('sale.tax.companyCaption')}
-          </AppText>
+          <Caption>{t('sale.tax.companyCaption')}</Caption>
         </>
       )}
     </Card>

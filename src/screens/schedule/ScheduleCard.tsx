@@ -1,30 +1,17 @@
-import type {TFunction} from 'i18next';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
-import {Columns} from '../../components/layout/Columns';
 import {Row} from '../../components/layout/Row';
-import {Stat} from '../../components/Stat';
+import {StatColumns} from '../../components/StatColumns';
 import type {MortgagePosition} from '../../domain/mortgage';
-import type {Figures, Holding} from '../../domain/portfolio';
+import type {Holding} from '../../domain/portfolio';
+import {useCoverLabel} from '../../hooks/useCoverLabel';
 import {useToday} from '../../hooks/useToday';
-import {
-  formatCover,
-  formatDate,
-  formatPercent,
-  formatPounds,
-  formatRatePct,
-} from '../../utils/format';
-
-export function describeLenderCover(t: TFunction, {lenderCover, debt}: Figures): string {
-  if (lenderCover !== null) {
-    return formatCover(lenderCover);
-  }
-  return t(debt > 0 ? 'common.noInterest' : 'common.noMortgage');
-}
+import {formatDate, formatPercent, formatPounds, formatRatePct} from '../../utils/format';
 
 function MortgageLines({position}: {position: MortgagePosition}): ReactElement {
   const {t} = useTranslation();
@@ -38,19 +25,17 @@ function MortgageLines({position}: {position: MortgagePosition}): ReactElement {
   ];
   return (
     <View>
-      <Row>
+      <Row style={styles.topAligned}>
         <AppText variant="bodyStrong" style={styles.lender}>
           {lender}
         </AppText>
         <AppText variant="bodyStrong">{formatPounds(position.balance)}</AppText>
       </Row>
-      <AppText variant="caption" color="textSecondary">
-        {terms.join(' · ')}
-      </AppText>
+      <Caption>{terms.join(' · ')}</Caption>
       {fixEnd !== null && (
-        <AppText variant="caption" color="textSecondary">
+        <Caption>
           {t(hasFixEnded ? 'schedule.fixEnded' : 'schedule.fixEnds', {date: formatDate(fixEnd)})}
-        </AppText>
+        </Caption>
       )}
     </View>
   );
@@ -58,6 +43,7 @@ function MortgageLines({position}: {position: MortgagePosition}): ReactElement {
 
 export function ScheduleCard({holding}: {holding: Holding}): ReactElement {
   const {t} = useTranslation();
+  const getCoverLabel = useCoverLabel();
   const {property, positions} = holding;
   const details = [
     property.postcode,
@@ -71,7 +57,7 @@ export function ScheduleCard({holding}: {holding: Holding}): ReactElement {
     {label: t('schedule.ltv'), value: formatPercent(holding.ltv)},
     {label: t('schedule.rent'), value: formatPounds(holding.monthlyRent)},
     {label: t('schedule.grossYield'), value: formatPercent(holding.grossYield, 1)},
-    {label: t('schedule.cover'), value: describeLenderCover(t, holding)},
+    {label: t('schedule.cover'), value: getCoverLabel(holding.lenderCover, holding.debt)},
   ];
   return (
     <Card>
@@ -79,15 +65,9 @@ export function ScheduleCard({holding}: {holding: Holding}): ReactElement {
         <AppText role="heading" variant="subtitle">
           {property.addressLine}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
+        <Caption>{details.filter(Boolean).join(' · ')}</Caption>
       </View>
-      <Columns maxColumnCount={3} minColumnWidth={96}>
-        {stats.map(stat => (
-          <Stat key={stat.label} {...stat} valueVariant="bodyStrong" />
-        ))}
-      </Columns>
+      <StatColumns stats={stats} valueVariant="bodyStrong" maxColumnCount={3} />
       {positions.map(position => (
         <Fragment key={position.mortgage.id}>
           <Divider bold />
@@ -99,5 +79,6 @@ export function ScheduleCard({holding}: {holding: Holding}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  topAligned: {alignItems: 'flex-start'},
   lender: {flexShrink: 1},
 });

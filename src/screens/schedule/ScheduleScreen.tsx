@@ -1,34 +1,33 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {Caption} from '../../components/Caption';
 import {HeroTiles} from '../../components/HeroTiles';
 import {FooterBar} from '../../components/layout/FooterBar';
 import {ListScreen} from '../../components/layout/ListScreen';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {Notice} from '../../components/Notice';
 import {ResultCard} from '../../components/ResultCard';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import {calculateSchedule} from '../../domain/schedule/schedule';
 import {writeScheduleCsv} from '../../domain/schedule/scheduleCsv';
+import {useCoverLabel} from '../../hooks/useCoverLabel';
 import {useCsvShare} from '../../hooks/useCsvShare';
 import {useToday} from '../../hooks/useToday';
 import {formatDate, formatPercent, formatPounds} from '../../utils/format';
-import {describeLenderCover, ScheduleCard} from './ScheduleCard';
+import {ScheduleCard} from './ScheduleCard';
 
 export function ScheduleScreen(): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
+  const getCoverLabel = useCoverLabel();
   const {isSharing, shareCsv} = useCsvShare();
   const schedule = calculateSchedule(usePortfolio().holdings);
   const {holdings, totals} = schedule;
 
   if (holdings.length === 0) {
     return (
-      <ScrollScreen>
-        <NoPropertiesState title={t('schedule.emptyTitle')} message={t('schedule.emptyMessage')} />
-      </ScrollScreen>
+      <NoPropertiesScreen title={t('schedule.emptyTitle')} message={t('schedule.emptyMessage')} />
     );
   }
 
@@ -45,7 +44,7 @@ export function ScheduleScreen(): ReactElement {
           tiles={[
             {label: t('schedule.ltv'), value: formatPercent(totals.ltv)},
             {label: t('schedule.rent'), value: formatPounds(totals.monthlyRent)},
-            {label: t('schedule.cover'), value: describeLenderCover(t, totals)},
+            {label: t('schedule.cover'), value: getCoverLabel(totals.lenderCover, totals.debt)},
           ]}
         />
       </ResultCard>
@@ -66,11 +65,7 @@ export function ScheduleScreen(): ReactElement {
         getKey={({property}) => property.id}
         renderItem={holding => <ScheduleCard holding={holding} />}
         header={header}
-        footer={
-          <AppText variant="caption" color="textSecondary" align="center">
-            {t('schedule.coverNote')}
-          </AppText>
-        }
+        footer={<Caption>{t('schedule.coverNote')}</Caption>}
         hasDisclaimer
       />
       <FooterBar>

@@ -31,7 +31,10 @@ export function DeleteAccountScreen(): ReactElement {
       await deleteAccount();
     } catch (error) {
       const isOffline = error instanceof ApiError && error.status === null;
-      showToast(t(isOffline ? 'settings.deleteAccount.offline' : 'settings.deleteAccount.failed'));
+      showToast(
+        t(isOffline ? 'settings.deleteAccount.offline' : 'settings.deleteAccount.failed'),
+        'negative',
+      );
       setIsDeleting(false);
     }
   }

@@ -2,20 +2,19 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useToast} from '../../contexts/ToastContext';
-import {useAccountState} from '../../hooks/useAccount';
-import {createAccountExport} from '../../services/export/accountExport';
+import {useAccountActions} from '../../hooks/useAccount';
 import {SettingsRow} from './SettingsRow';
 
 export function ExportRow(): ReactElement {
   const {t} = useTranslation();
-  const {fileExporter, getCurrentTime} = useServices();
+  const {fileExporter} = useServices();
   const {showToast} = useToast();
-  const accountState = useAccountState(state => state);
+  const {createExport} = useAccountActions();
 
   function exportAccount(): void {
     fileExporter
-      .shareFile(createAccountExport(accountState, getCurrentTime()))
-      .catch(() => showToast(t('settings.export.failed')));
+      .shareFile(createExport())
+      .catch(() => showToast(t('settings.export.failed'), 'negative'));
   }
 
   return (

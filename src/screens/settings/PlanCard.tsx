@@ -12,8 +12,6 @@ import {useAccountState} from '../../hooks/useAccount';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {formatDate} from '../../utils/format';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export function PlanCard(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -33,10 +31,7 @@ export function PlanCard(): ReactElement {
     if (!subscription?.expiresAt) {
       return usage;
     }
-    const date = formatDate(toIsoDate(new Date(subscription.expiresAt))).replaceAll(
-      ' ',
-      NO_BREAK_SPACE,
-    );
+    const date = formatDate(toIsoDate(new Date(subscription.expiresAt)));
     return t(subscription.status === 'active' ? 'settings.plan.renews' : 'settings.plan.ends', {
       usage,
       date,

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
@@ -11,11 +11,11 @@ import {useAccountState} from '../../hooks/useAccount';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useNotificationPermission} from '../../hooks/useReminders';
+import {useSignOut} from '../../hooks/useSignOut';
 import {ExportRow} from './ExportRow';
 import {PlanCard} from './PlanCard';
 import {RestoreRow} from './RestoreRow';
 import {SettingsRow} from './SettingsRow';
-import {SignOutRow} from './SignOutRow';
 
 /** Serves the Settings tab and, for a user without a plan, `AccountSettings`. */
 export function SettingsScreen(): ReactElement {
@@ -23,6 +23,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const {billing, config} = useServices();
   const openUrl = useOpenUrl();
+  const signOut = useSignOut();
   const hasPlan = useEntitlement().tier !== 'none';
   const email = useAccountState(state => state.profile?.email);
   const unsentCount = useAccountState(state => state.unsyncedChanges.length);
@@ -84,7 +85,7 @@ export function SettingsScreen(): ReactElement {
         />
       </RowGroup>
       <RowGroup>
-        <SignOutRow />
+        <SettingsRow icon="logout" title={t('settings.signOut.title')} onPress={signOut} />
         <ListRow
           icon="trash-can-outline"
           tone="negative"
@@ -94,12 +95,8 @@ export function SettingsScreen(): ReactElement {
         />
       </RowGroup>
       <View>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {email}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('settings.version', {version: config.appVersion})}
-        </AppText>
+        <Caption align="center">{email}</Caption>
+        <Caption align="center">{t('settings.version', {version: config.appVersion})}</Caption>
       </View>
     </ScrollScreen>
   );

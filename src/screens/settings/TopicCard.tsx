@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
 import {IconCircle} from '../../components/IconCircle';
@@ -31,11 +32,7 @@ export function TopicCard({
         </AppText>
       </Row>
       <AppText>{description}</AppText>
-      {footnote !== undefined && (
-        <AppText variant="caption" color="textSecondary">
-          {footnote}
-        </AppText>
-      )}
+      {footnote !== undefined && <Caption>{footnote}</Caption>}
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {SERIES_COLORS, type SeriesKind} from '../../components/charts/SeriesPath';
 import {Stack} from '../../components/layout/Stack';
@@ -78,11 +78,7 @@ function ComparedCard({item}: {item: ComparedProperty}): ReactElement {
         amount={indexTotal}
         maxAmount={maxAmount}
       />
-      {notes.length > 0 && (
-        <AppText variant="caption" color="textSecondary">
-          {notes.join(' ')}
-        </AppText>
-      )}
+      {notes.length > 0 && <Caption>{notes.join(' ')}</Caption>}
     </PropertyCard>
   );
 }
@@ -100,9 +96,7 @@ function PropertyCard({property, subtitle, badge, children}: PropertyCardProps):
       title={property.addressLine}
       accessory={badge}
       onPress={() => navigation.navigate('PropertyDetail', {propertyId: property.id})}>
-      <AppText variant="caption" color="textSecondary" style={styles.subtitle}>
-        {subtitle}
-      </AppText>
+      <Caption style={styles.subtitle}>{subtitle}</Caption>
       {children}
       <SyncBadge recordId={property.id} />
     </Card>

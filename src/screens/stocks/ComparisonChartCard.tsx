@@ -8,7 +8,10 @@ import {getFirstDateOfMonth} from '../../domain/dates';
 import type {ComparisonResult, ComparisonSide} from '../../domain/stocks/comparison';
 import type {StockSymbol} from '../../domain/types';
 import {formatMonth, formatPercent, formatPounds} from '../../utils/format';
+import {estimateMinTextWidth} from '../../utils/textWidth';
 import {SeriesStat} from './SeriesStat';
+
+const MIN_COLUMN_WIDTH = 120;
 
 export function ComparisonChartCard({
   result,
@@ -40,6 +43,11 @@ export function ComparisonChartCard({
     property: formatSelectedTotal(propertySide),
     index: formatSelectedTotal(indexSide),
   };
+  // Measured on today's totals, so that the layout holds still while the marker moves.
+  const totalWidth = estimateMinTextWidth(
+    [propertySide.total, indexSide.total].map(formatPounds),
+    'title',
+  );
   const summary = t('stocks.chart.summary', {
     indexName,
     month: formatMonth(getFirstDateOfMonth(firstMonthIndex)),
@@ -48,7 +56,7 @@ export function ComparisonChartCard({
   });
   return (
     <Card>
-      <Columns minColumnWidth={120}>
+      <Columns minColumnWidth={Math.max(MIN_COLUMN_WIDTH, totalWidth)}>
         <SeriesStat
           kind="primary"
           label={t('stocks.property')}

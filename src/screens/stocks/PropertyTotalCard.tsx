@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {LineItem} from '../../components/LineItem';
 import {roundToPounds} from '../../domain/rounding';
@@ -23,9 +23,7 @@ export function PropertyTotalCard({result, lastPriceDate}: PropertyTotalCardProp
       <LineItem label={t('stocks.equity')} value={formatPounds(result.equity)} />
       <LineItem label={t('stocks.cashflow')} value={formatPounds(cashflow)} />
       <Divider bold />
-      <AppText variant="caption" color="textSecondary">
-        {t('stocks.basis', {lastDate: formatDate(lastPriceDate)})}
-      </AppText>
+      <Caption>{t('stocks.basis', {lastDate: formatDate(lastPriceDate)})}</Caption>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import type {SeriesKind} from '../../components/charts/SeriesPath';
 import {SeriesSwatch} from '../../components/charts/SeriesSwatch';
 import {spacing} from '../../constants/theme';
@@ -18,14 +19,12 @@ export function SeriesStat({kind, label, value, detail}: SeriesStatProps): React
     <View accessible role="group" aria-label={`${label}: ${value}, ${detail}`}>
       <View style={styles.legend}>
         <SeriesSwatch kind={kind} />
-        <AppText variant="caption" color="textSecondary">
-          {label}
-        </AppText>
+        <Caption>{label}</Caption>
       </View>
-      <AppText variant="title">{value}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {detail}
+      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
       </AppText>
+      <Caption>{detail}</Caption>
     </View>
   );
 }

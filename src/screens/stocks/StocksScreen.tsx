@@ -1,18 +1,19 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Caption} from '../../components/Caption';
+import {ExplanationCard} from '../../components/ExplanationCard';
 import {ListScreen} from '../../components/layout/ListScreen';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {PillTabs} from '../../components/PillTabs';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import type {StockSymbol} from '../../domain/types';
-import {AssumptionsCard} from './AssumptionsCard';
 import {BreakdownCard} from './BreakdownCard';
 import {ComparisonSummary} from './ComparisonSummary';
 import {MissingSeriesState} from './MissingSeriesState';
 import {useStocksComparison} from './useStocksComparison';
 
 const SYMBOLS: StockSymbol[] = ['GLOBAL', 'SP500', 'FTSE100'];
+const ASSUMPTION_TOPICS = ['index', 'property', 'annualReturn', 'omissions'] as const;
 
 export function StocksScreen(): ReactElement {
   const {t} = useTranslation();
@@ -22,9 +23,7 @@ export function StocksScreen(): ReactElement {
 
   if (holdings.length === 0) {
     return (
-      <ScrollScreen hasDisclaimer>
-        <NoPropertiesState title={t('stocks.empty.title')} message={t('stocks.empty.message')} />
-      </ScrollScreen>
+      <NoPropertiesScreen title={t('stocks.empty.title')} message={t('stocks.empty.message')} />
     );
   }
 
@@ -51,7 +50,18 @@ export function StocksScreen(): ReactElement {
       ]}
       getKey={item => item.property.id}
       renderItem={item => <BreakdownCard item={item} />}
-      footer={comparison && <AssumptionsCard sourceName={comparison.sourceName} />}
+      footer={
+        comparison && (
+          <>
+            <ExplanationCard
+              paragraphs={ASSUMPTION_TOPICS.map(topic => t(`stocks.assumptions.${topic}`))}
+            />
+            <Caption align="center">
+              {t('stocks.assumptions.source', {sourceName: comparison.sourceName})}
+            </Caption>
+          </>
+        )
+      }
     />
   );
 }

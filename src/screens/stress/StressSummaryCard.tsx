@@ -9,6 +9,9 @@ import {roundToPounds} from '../../domain/rounding';
 import {isBelowMinimumCover, type StressResult} from '../../domain/stress';
 import {useCoverLabel} from '../../hooks/useCoverLabel';
 import {formatSignedPounds} from '../../utils/format';
+import {estimateMinTextWidth} from '../../utils/textWidth';
+
+const MIN_COLUMN_WIDTH = 118;
 
 interface StressSummaryCardProps {
   stressResult: StressResult;
@@ -28,7 +31,11 @@ export function StressSummaryCard({
   const valueVariant = Math.max(cover.length, margin.length) > 8 ? 'title' : 'headline';
   return (
     <Card variant="hero">
-      <Columns minColumnWidth={118}>
+      <Columns
+        minColumnWidth={Math.max(
+          MIN_COLUMN_WIDTH,
+          estimateMinTextWidth([cover, margin], valueVariant),
+        )}>
         <Stat
           isOnHero
           label={t('cover')}

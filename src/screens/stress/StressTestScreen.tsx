@@ -1,10 +1,9 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {ListScreen} from '../../components/layout/ListScreen';
-import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import {calculateStress, DEFAULT_STRESS_SCENARIO} from '../../domain/stress';
@@ -24,11 +23,7 @@ export function StressTestScreen(): ReactElement {
   const {lowCoverCount} = stressResult;
 
   if (ownedHoldings.length === 0) {
-    return (
-      <ScrollScreen>
-        <NoPropertiesState title={t('empty.title')} message={t('empty.message')} />
-      </ScrollScreen>
-    );
+    return <NoPropertiesScreen title={t('empty.title')} message={t('empty.message')} />;
   }
   return (
     <ListScreen
@@ -49,11 +44,7 @@ export function StressTestScreen(): ReactElement {
       items={stressResult.holdings}
       getKey={({holding}) => holding.property.id}
       renderItem={stressedHolding => <StressedPropertyRow stressedHolding={stressedHolding} />}
-      footer={
-        <AppText variant="caption" color="textSecondary">
-          {t('assumptions')}
-        </AppText>
-      }
+      footer={<Caption>{t('assumptions')}</Caption>}
       hasDisclaimer
     />
   );

@@ -3,10 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Row} from '../../components/layout/Row';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Touchable} from '../../components/Touchable';
 import {spacing} from '../../constants/theme';
+import {roundToPounds} from '../../domain/rounding';
 import {MINIMUM_COVER, type StressedHolding} from '../../domain/stress';
 import {useCoverLabel} from '../../hooks/useCoverLabel';
 import {getAmountColor} from '../../utils/amountColor';
@@ -30,7 +32,11 @@ export function StressedPropertyRow({
   const notes = [
     isCoverLow && t('stress.flags.lowCover'),
     isCashflowNegative &&
-      t(holding.monthlyCashflow < 0 ? 'stress.flags.staysNegative' : 'stress.flags.turnsNegative'),
+      t(
+        roundToPounds(holding.monthlyCashflow) < 0
+          ? 'stress.flags.staysNegative'
+          : 'stress.flags.turnsNegative',
+      ),
     lenderCover !== cover && t('stress.lenderCover', {cover: lenderCover}),
     property.ownershipSharePct < 100 && t('common.shareValue', {share: property.ownershipSharePct}),
   ].filter(Boolean);
@@ -55,16 +61,12 @@ export function StressedPropertyRow({
           color={isCoverLow ? 'negative' : 'primary'}
         />
       )}
-      {notes.length > 0 && (
-        <AppText variant="caption" color="textSecondary">
-          {notes.join(' · ')}
-        </AppText>
-      )}
+      {notes.length > 0 && <Caption>{notes.join(' · ')}</Caption>}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {gap: spacing.sm, paddingVertical: spacing.md},
-  address: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  address: {flexShrink: 1},
 });

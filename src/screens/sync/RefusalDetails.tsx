@@ -74,7 +74,7 @@ export function RefusalDetails({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await discardChange(change).catch(() => showToast(t('common.saveFailed')));
+      await discardChange(change).catch(() => showToast(t('common.saveFailed'), 'negative'));
     }
   }
 

@@ -1,42 +1,42 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import {spacing, type ColorName} from '../../constants/theme';
-import {getMarginalTaxBand} from '../../domain/tax';
+import {OWNERSHIPS, type Ownership} from '../../domain/ownership';
 import {EXPLICIT_TAX_BANDS} from '../../domain/tax/bands';
 import {
-  calculatePortfolioTax,
   compareStructures,
-  OWNERSHIPS,
-  type Ownership,
+  getPortfolioTaxBand,
   type StructureComparison,
   type TaxScenario,
 } from '../../domain/tax/portfolioTax';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {formatPounds} from '../../utils/format';
+import {estimateMinTextWidth} from '../../utils/textWidth';
 
 const BAR_COLORS: Record<Ownership, ColorName> = {personal: 'text', company: 'primary'};
-/** The rest of the row is left for the amount. */
-const MAX_BAR_WIDTH_PCT = 74;
 
 interface BarProps {
   ownership: Ownership;
   amount: number;
   largestAmount: number;
+  /** Reserved in every row, so that all bars share one scale. */
+  labelWidth: number;
 }
 
 /** A loss is drawn as an outline, so that it cannot be read as a profit of the same size. */
-function Bar({ownership, amount, largestAmount}: BarProps): ReactElement {
+function Bar({ownership, amount, largestAmount, labelWidth}: BarProps): ReactElement {
   const {colors} = useAppTheme();
   const color = colors[BAR_COLORS[ownership]];
-  const widthPct = (Math.abs(amount) / largestAmount) * MAX_BAR_WIDTH_PCT;
+  const widthPct = (Math.abs(amount) / largestAmount) * 100;
   return (
-    <Row style={styles.leadingRow}>
+    <Row style={[styles.leadingRow, {paddingRight: labelWidth + spacing.sm}]}>
       <View
         style={[
           styles.bar,
@@ -44,7 +44,10 @@ function Bar({ownership, amount, largestAmount}: BarProps): ReactElement {
           amount > 0 && {backgroundColor: color},
         ]}
       />
-      <AppText variant="caption" color={amount < 0 ? 'negative' : 'textSecondary'}>
+      <AppText
+        variant="caption"
+        color={amount < 0 ? 'negative' : 'textSecondary'}
+        style={{minWidth: labelWidth}}>
         {formatPounds(amount)}
       </AppText>
     </Row>
@@ -59,9 +62,7 @@ function Legend(): ReactElement {
       {OWNERSHIPS.map(ownership => (
         <View key={ownership} style={styles.legendItem}>
           <View style={[styles.swatch, {backgroundColor: colors[BAR_COLORS[ownership]]}]} />
-          <AppText variant="caption" color="textSecondary">
-            {t(`common.ownership.${ownership}`)}
-          </AppText>
+          <Caption>{t(`common.ownership.${ownership}`)}</Caption>
         </View>
       ))}
     </View>
@@ -75,9 +76,9 @@ interface BandComparisonCardProps {
 
 export function BandComparisonCard({scenario, comparison}: BandComparisonCardProps): ReactElement {
   const {t} = useTranslation();
-  const {taxpayer, rateTable} = scenario;
-  const {totalIncome} = calculatePortfolioTax(scenario);
-  const userBand = getMarginalTaxBand({...taxpayer, otherIncome: totalIncome}, rateTable);
+  const {fontScale} = useWindowDimensions();
+  const {taxpayer} = scenario;
+  const userBand = getPortfolioTaxBand(scenario);
   const bands = EXPLICIT_TAX_BANDS.map(taxBand => {
     const {personal, company} = compareStructures({...scenario, taxpayer: {...taxpayer, taxBand}});
     return {taxBand, personal: personal.profitAfterTax, company: company.profitAfterTax};
@@ -88,10 +89,11 @@ export function BandComparisonCard({scenario, comparison}: BandComparisonCardPro
       band.personal === comparison.personal.profitAfterTax &&
       band.company === comparison.company.profitAfterTax,
   );
-  const largestAmount = Math.max(
-    1,
-    ...bands.flatMap(band => [band.personal, band.company]).map(Math.abs),
-  );
+  const amounts = bands.flatMap(band => [band.personal, band.company]);
+  const largestAmount = Math.max(1, ...amounts.map(Math.abs));
+  const labelWidth =
+    estimateMinTextWidth(amounts.map(formatPounds), 'caption') * Math.min(fontScale, 2) +
+    spacing.sm;
 
   return (
     <Card title={t('tax.byBand.title')} accessory={<Legend />}>
@@ -119,21 +121,22 @@ export function BandComparisonCard({scenario, comparison}: BandComparisonCardPro
                 ownership={ownership}
                 amount={band[ownership]}
                 largestAmount={largestAmount}
+                labelWidth={labelWidth}
               />
             ))}
           </Stack>
         </View>
       ))}
-      <AppText variant="caption" color="textSecondary">
+      <Caption>
         {t(matchesComparison ? 'tax.byBand.caption' : 'tax.byBand.differenceCaption')}
-      </AppText>
+      </Caption>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   leadingRow: {justifyContent: 'flex-start', columnGap: spacing.sm},
-  bar: {flexShrink: 1, height: 12, borderRadius: 4, borderWidth: 1.5},
+  bar: {height: 12, borderRadius: 4, borderWidth: 1.5},
   legend: {flexDirection: 'row', gap: spacing.md},
   legendItem: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   swatch: {width: 8, height: 8, borderRadius: 4},

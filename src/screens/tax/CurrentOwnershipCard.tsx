@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
-import {Columns} from '../../components/layout/Columns';
-import {Stat} from '../../components/Stat';
+import {StatColumns} from '../../components/StatColumns';
 import {usePortfolio} from '../../contexts/PortfolioContext';
+import {OWNERSHIPS} from '../../domain/ownership';
 import {
   calculatePortfolioTax,
   filterByOwnership,
-  OWNERSHIPS,
   type TaxScenario,
 } from '../../domain/tax/portfolioTax';
 import {formatPounds} from '../../utils/format';
@@ -25,17 +24,19 @@ export function CurrentOwnershipCard({scenario}: {scenario: TaxScenario}): React
 
   return (
     <Card title={t('tax.asOwned.title')}>
-      <Columns minColumnWidth={120}>
-        <Stat label={t('tax.asOwned.tax')} value={formatPounds(totalTax)} />
-        <Stat
-          label={t('tax.asOwned.profitAfterTax')}
-          value={formatPounds(profitAfterTax)}
-          valueColor={profitAfterTax < 0 ? 'negative' : 'text'}
-        />
-      </Columns>
-      <AppText variant="caption" color="textSecondary">
+      <StatColumns
+        stats={[
+          {label: t('tax.asOwned.tax'), value: formatPounds(totalTax)},
+          {
+            label: t('tax.asOwned.profitAfterTax'),
+            value: formatPounds(profitAfterTax),
+            valueColor: profitAfterTax < 0 ? 'negative' : 'text',
+          },
+        ]}
+      />
+      <Caption>
         {[...descriptions, ...(hasSharedProperty ? [t('tax.asOwned.share')] : [])].join(' ')}
-      </AppText>
+      </Caption>
     </Card>
   );
 }

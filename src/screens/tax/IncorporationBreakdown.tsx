@@ -2,10 +2,10 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {LineItem} from '../../components/LineItem';
 import {Notice} from '../../components/Notice';
-import {ResultCard} from '../../components/ResultCard';
+import {Stat} from '../../components/Stat';
 import type {IncorporationResult} from '../../domain/incorporation';
 import {formatPounds} from '../../utils/format';
 
@@ -29,7 +29,9 @@ export function IncorporationBreakdown({result}: {result: IncorporationResult}):
   const {annualSaving, breakEvenYears, lines, marketValue, propertyCount, transferCost} = result;
   return (
     <>
-      <ResultCard
+      <Divider bold />
+      <Stat
+        valueVariant="headline"
         label={t('tax.incorporation.breakEven')}
         value={formatBreakEven(breakEvenYears, t)}
         detail={t(
@@ -39,6 +41,7 @@ export function IncorporationBreakdown({result}: {result: IncorporationResult}):
           },
         )}
       />
+      <Divider bold />
       {lines.map(({name, amount}) => (
         <LineItem
           key={name}
@@ -52,9 +55,10 @@ export function IncorporationBreakdown({result}: {result: IncorporationResult}):
         label={t('tax.incorporation.transferCost')}
         value={formatPounds(transferCost)}
       />
-      <AppText variant="caption" color="textSecondary">
-        {t('tax.incorporation.basis', {count: propertyCount, value: formatPounds(marketValue)})}
-      </AppText>
+      <Caption>
+        {t('tax.incorporation.basis', {count: propertyCount, value: formatPounds(marketValue)})}{' '}
+        {t('tax.incorporation.reliefExamples')}
+      </Caption>
       <Notice
         tone="positive"
         icon="lightbulb-on-outline"

@@ -9,10 +9,10 @@ import {usePortfolio} from '../../contexts/PortfolioContext';
 import {calculateIncorporation} from '../../domain/incorporation';
 import {filterByOwnership, type TaxScenario} from '../../domain/tax/portfolioTax';
 import {useAccountState} from '../../hooks/useAccount';
+import {useSaveSettings} from '../../hooks/useSaveSettings';
 import {useToday} from '../../hooks/useToday';
 import {IncorporationBreakdown} from './IncorporationBreakdown';
 import type {IncorporationForm} from './useIncorporationForm';
-import {useSaveProfile} from './useSaveProfile';
 
 interface IncorporationCardProps {
   scenario: TaxScenario;
@@ -56,7 +56,7 @@ function IncorporationCalculator({scenario, form}: IncorporationCardProps): Reac
 
 export function IncorporationCard(props: IncorporationCardProps): ReactElement {
   const {t} = useTranslation();
-  const saveProfile = useSaveProfile();
+  const {saveProfile} = useSaveSettings();
   const isCompanyPlanned = useAccountState(state => state.profile?.companyPlanned ?? false);
   return (
     <Card title={t('tax.incorporation.title')}>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {calculatePortfolioTax, type TaxScenario} from '../../domain/tax/portfolioTax';
 import {listRateChanges, type RateChange} from '../../domain/tax/rateChanges';
@@ -56,9 +57,7 @@ export function NextYearCard({scenario, nextRateTable}: NextYearCardProps): Reac
       {rateChanges.length > 0 && <Divider bold />}
       {rateChanges.map(({name, unit, before, after}) => (
         <View key={name} accessible>
-          <AppText variant="caption" color="textSecondary">
-            {t(`tax.nextYear.rates.${name}`)}
-          </AppText>
+          <Caption>{t(`tax.nextYear.rates.${name}`)}</Caption>
           <AppText variant="bodyStrong">
             {formatRates(after, unit)}{' '}
             <AppText color="textSecondary">

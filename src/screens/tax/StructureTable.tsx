@@ -5,17 +5,15 @@ import {Divider} from 'react-native-paper';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {spacing, type TextVariant} from '../../constants/theme';
-import {
-  OWNERSHIPS,
-  type Ownership,
-  type StructureComparison,
-  type TaxLines,
-} from '../../domain/tax/portfolioTax';
+import {OWNERSHIPS, type Ownership} from '../../domain/ownership';
+import {type StructureComparison, type TaxLines} from '../../domain/tax/portfolioTax';
 import {formatPounds, formatSignedPounds} from '../../utils/format';
+import {estimateMinTextWidth} from '../../utils/textWidth';
 
-/** Past either limit, the two amounts of a row move below its label. */
-const MIN_INLINE_SCREEN_WIDTH = 350;
-const MAX_INLINE_AMOUNT_LENGTH = '−£999,999'.length;
+/** The screen's and the card's padding and borders. */
+const HORIZONTAL_INSET = 66;
+/** Each amount's share of a row, while it is beside the label. */
+const CELL_FRACTION = 0.28;
 
 const NOT_APPLICABLE = '–';
 const TAX_ROWS: readonly {name: keyof TaxLines; ownership: Ownership}[] = [
@@ -99,11 +97,12 @@ export function StructureTable({comparison}: {comparison: StructureComparison}):
     personal: formatPounds(personal.profitAfterTax),
     company: formatPounds(company.profitAfterTax),
   };
-  const isStacked =
-    width / fontScale < MIN_INLINE_SCREEN_WIDTH ||
-    [totals, ...rows.map(row => row.cells)]
-      .flatMap(cells => Object.values(cells))
-      .some(text => text !== null && text.length > MAX_INLINE_AMOUNT_LENGTH);
+  const amounts = rows.flatMap(row => Object.values(row.cells)).filter(text => text !== null);
+  const amountWidth = Math.max(
+    estimateMinTextWidth(amounts, 'body'),
+    estimateMinTextWidth(Object.values(totals), 'subtitle'),
+  );
+  const isStacked = amountWidth * fontScale > (width - HORIZONTAL_INSET) * CELL_FRACTION;
 
   return (
     <Card>
@@ -132,7 +131,7 @@ export function StructureTable({comparison}: {comparison: StructureComparison}):
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
-  cells: {width: '56%', flexDirection: 'row', gap: spacing.xs},
+  cells: {width: `${2 * CELL_FRACTION * 100}%`, flexDirection: 'row', gap: spacing.xs},
   fullWidth: {width: '100%'},
   growing: {flex: 1},
 });

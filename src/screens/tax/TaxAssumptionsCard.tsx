@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ExplanationCard} from '../../components/ExplanationCard';
 import {roundToPounds} from '../../domain/rounding';
 import {
   combinePools,
@@ -7,7 +8,6 @@ import {
   type TaxScenario,
 } from '../../domain/tax/portfolioTax';
 import {formatPounds} from '../../utils/format';
-import {ExplanationCard} from './ExplanationCard';
 
 interface TaxAssumptionsCardProps {
   scenario: TaxScenario;
@@ -23,7 +23,6 @@ export function TaxAssumptionsCard({scenario, comparison}: TaxAssumptionsCardPro
 
   return (
     <ExplanationCard
-      title={t('tax.assumptions.title')}
       paragraphs={[
         t('tax.assumptions.profit', {
           rent: formatPounds(annualRent),

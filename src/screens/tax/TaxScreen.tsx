@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '../../components/fields/SelectField';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
-import {NoPropertiesState} from '../../components/NoPropertiesState';
+import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {StateMessage} from '../../components/StateMessage';
 import {CALCULATOR_ICONS} from '../../constants/icons';
 import {usePortfolio} from '../../contexts/PortfolioContext';
@@ -28,11 +28,7 @@ export function TaxScreen(): ReactElement {
   const rateTable = selectRateTable(rateTables, taxYear);
 
   if (ownedHoldings.length === 0) {
-    return (
-      <ScrollScreen hasDisclaimer>
-        <NoPropertiesState title={t('tax.empty.title')} message={t('tax.empty.message')} />
-      </ScrollScreen>
-    );
+    return <NoPropertiesScreen title={t('tax.empty.title')} message={t('tax.empty.message')} />;
   }
   if (rateTable === null) {
     return <RatesUnavailableState />;

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {AmountField} from '../../components/fields/NumberFields';
 import {SwitchField} from '../../components/fields/SwitchField';
@@ -8,7 +8,7 @@ import {Columns} from '../../components/layout/Columns';
 import {PillTabs} from '../../components/PillTabs';
 import {EXPLICIT_TAX_BANDS} from '../../domain/tax/bands';
 import type {TaxBand} from '../../domain/types';
-import {useSaveProfile} from './useSaveProfile';
+import {useSaveSettings} from '../../hooks/useSaveSettings';
 import type {TaxpayerForm} from './useTaxpayerForm';
 
 const TAX_BANDS: readonly TaxBand[] = ['auto', ...EXPLICIT_TAX_BANDS];
@@ -29,7 +29,7 @@ export function TaxpayerCard({
   hasScottishSwitch = false,
 }: TaxpayerCardProps): ReactElement {
   const {t} = useTranslation();
-  const saveProfile = useSaveProfile();
+  const {saveProfile} = useSaveSettings();
   return (
     <Card title={title}>
       <Columns minColumnWidth={120}>
@@ -42,11 +42,7 @@ export function TaxpayerCard({
         value={form.taxBand}
         onChange={taxBand => saveProfile({taxBand})}
       />
-      {form.taxBand !== 'auto' && (
-        <AppText variant="caption" color="textSecondary">
-          {t('tax.inputs.explicitBandHint')}
-        </AppText>
-      )}
+      {form.taxBand !== 'auto' && <Caption>{t('tax.inputs.explicitBandHint')}</Caption>}
       {hasScottishSwitch && (
         <SwitchField
           label={t('tax.inputs.scottishTaxpayer')}

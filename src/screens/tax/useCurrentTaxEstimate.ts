@@ -10,7 +10,7 @@ import {useAccountState} from '../../hooks/useAccount';
 import {useToday} from '../../hooks/useToday';
 
 /** `taxYear` is the year of the rates used, which is today's unless no table covers today. */
-export type CurrentTaxEstimate =
+type CurrentTaxEstimate =
   | {status: 'ratesUnavailable' | 'incomeRequired'; taxYear: string}
   | {
       status: 'ready';

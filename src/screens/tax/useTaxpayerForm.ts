@@ -7,8 +7,8 @@ import type {TaxBand} from '../../domain/types';
 import {allowEmpty, amountField} from '../../domain/validation/fieldSchemas';
 import {useAccountState} from '../../hooks/useAccount';
 import {useNumberInput} from '../../hooks/useNumberInput';
+import {useSaveSettings} from '../../hooks/useSaveSettings';
 import {formatAmountInput} from '../../utils/format';
-import {useSaveProfile} from './useSaveProfile';
 
 export interface TaxpayerForm {
   /** `null` while the income is invalid, or missing without an explicit band. */
@@ -26,7 +26,7 @@ const incomeField = allowEmpty(amountField, null);
  */
 export function useTaxpayerForm(): TaxpayerForm {
   const {t} = useTranslation();
-  const saveProfile = useSaveProfile();
+  const {saveProfile} = useSaveSettings();
   const storedIncome = useAccountState(state => state.profile?.otherIncome ?? null);
   const taxBand = useAccountState(state => state.profile?.taxBand ?? 'auto');
   const isScottishTaxpayer = useAccountState(state => state.profile?.isScottishTaxpayer ?? false);

@@ -1,6 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
+import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {PillTabs} from '../../components/PillTabs';
 import {usePortfolio} from '../../contexts/PortfolioContext';
@@ -44,9 +44,7 @@ export function TrendCard(): ReactElement {
         value={yearCount}
         onChange={setYearCount}
       />
-      <AppText variant="caption" color="textSecondary">
-        {t('trends.estimateNote')}
-      </AppText>
+      <Caption>{t('trends.estimateNote')}</Caption>
     </Card>
   );
 }

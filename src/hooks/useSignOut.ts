@@ -1,17 +1,16 @@
-import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirmation} from '../../contexts/ConfirmationContext';
-import {useSession} from '../../contexts/SessionContext';
-import {useAccountState} from '../../hooks/useAccount';
-import {SettingsRow} from './SettingsRow';
+import {useConfirmation} from '../contexts/ConfirmationContext';
+import {useSession} from '../contexts/SessionContext';
+import {useAccountState} from './useAccount';
 
-export function SignOutRow(): ReactElement {
+/** Returns a function that signs out, and asks first if unsynced changes would be lost. */
+export function useSignOut(): () => Promise<void> {
   const {t} = useTranslation();
   const {signOut} = useSession();
   const requestConfirmation = useConfirmation();
   const unsentCount = useAccountState(state => state.unsyncedChanges.length);
 
-  async function confirmSignOut(): Promise<void> {
+  return async () => {
     const isConfirmed =
       unsentCount === 0 ||
       (await requestConfirmation({
@@ -24,7 +23,5 @@ export function SignOutRow(): ReactElement {
     if (isConfirmed) {
       await signOut();
     }
-  }
-
-  return <SettingsRow icon="logout" title={t('settings.signOut.title')} onPress={confirmSignOut} />;
+  };
 }

@@ -1,19 +1,21 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {Touchable} from '../../components/Touchable';
-import {MIN_TOUCH_SIZE, spacing} from '../../constants/theme';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+import {MIN_TOUCH_SIZE, spacing} from '../constants/theme';
 
 interface ExplanationCardProps {
-  title: string;
   /** A `false` entry is skipped. */
   paragraphs: (string | false)[];
 }
 
-/** A card that shows only its title until it is pressed. */
-export function ExplanationCard({title, paragraphs}: ExplanationCardProps): ReactElement {
+/** A calculator's assumptions. It shows only its title until it is pressed. */
+export function ExplanationCard({paragraphs}: ExplanationCardProps): ReactElement {
+  const {t} = useTranslation();
+  const title = t('common.explanation');
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card>

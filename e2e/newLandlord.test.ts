@@ -1,5 +1,7 @@
+import {readFile} from 'node:fs/promises';
 import {expect, test, type Page} from '@playwright/test';
-import {fillField, openSignIn, pickDate, pressButton} from './support/actions';
+import {buildCsv} from '../test/importFixtures';
+import {chooseCsvFile, fillField, openSignIn, pickDate, pressButton} from './support/actions';
 import {createEmail, PASSWORD} from './support/api';
 
 async function signUpAndSubscribe(page: Page): Promise<void> {
@@ -26,7 +28,7 @@ async function addProperty(page: Page): Promise<void> {
 }
 
 async function addMortgage(page: Page): Promise<void> {
-  await pressButton(page, 'Add mortgage');
+  await pressButton(page, 'Add its mortgage');
   await fillField(page, 'Lender', 'Example Bank');
   await fillField(page, 'Balance today', '150000');
   await pickDate(page, 'Term end', '2060-06-12');
@@ -47,4 +49,19 @@ test('a new landlord goes from sign-up to a valued property', async ({page}) => 
   await expect(page.getByRole('group', {name: /^Floor area: £[\d,]+, 85 m² at/})).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByRole('group', {name: 'Monthly cashflow: +£520'})).toBeVisible();
+});
+
+test('a new landlord imports a spreadsheet and exports the schedule', async ({page}) => {
+  await signUpAndSubscribe(page);
+  await pressButton(page, 'Import a spreadsheet');
+  await chooseCsvFile(page, 'portfolio.csv', buildCsv([{Address: '27 Orchard Road'}]));
+  await pressButton(page, 'Import 1 property');
+  await pressButton(page, 'See your portfolio');
+  await page.getByRole('tab', {name: 'Analysis'}).click();
+  await pressButton(page, /^Portfolio schedule/);
+
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share as CSV');
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('27 Orchard Road');
 });

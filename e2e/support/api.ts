@@ -10,7 +10,7 @@ export interface TestAccount {
   callApi(method: string, path: string, body?: unknown): Promise<unknown>;
 }
 
-interface AccountOptions {
+export interface AccountOptions {
   tier?: Tier;
   properties?: Property[];
   mortgages?: Mortgage[];

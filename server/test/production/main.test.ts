@@ -17,7 +17,6 @@ const ENVIRONMENT = {
   GOOGLE_CLIENT_IDS: 'client-id',
   EPC_API_TOKEN: 'epc-token',
   STOCK_SERIES_SOURCE_NAME: 'Vendor',
-  APP_STORE_APP_ID: '1234567890',
   APP_STORE_ISSUER_ID: 'issuer-id',
   APP_STORE_KEY_ID: 'key-id',
   APP_STORE_PRIVATE_KEY: String(

@@ -10,16 +10,23 @@ export const API_KEY_PAIR = generateKeyPairSync('ec', {namedCurve: 'P-256'});
 
 const appStoreSigner = createTransactionSigner();
 
-export function signTransaction(overrides: JWTPayload = {}, signer = appStoreSigner) {
-  return signer.signPayload({
-    bundleId: 'uk.quoin.app',
-    environment: 'Production',
-    transactionId: ORIGINAL_TRANSACTION_ID,
-    originalTransactionId: ORIGINAL_TRANSACTION_ID,
-    productId: 'uk.quoin.app.standard.monthly',
-    expiresDate: Date.parse('2027-02-04T09:00:00Z'),
-    ...overrides,
-  });
+export function signTransaction(
+  overrides: JWTPayload = {},
+  signer = appStoreSigner,
+  x5c = signer.chain,
+) {
+  return signer.signPayload(
+    {
+      bundleId: 'uk.quoin.app',
+      environment: 'Production',
+      transactionId: ORIGINAL_TRANSACTION_ID,
+      originalTransactionId: ORIGINAL_TRANSACTION_ID,
+      productId: 'uk.quoin.app.standard.monthly',
+      expiresDate: Date.parse('2027-02-04T09:00:00Z'),
+      ...overrides,
+    },
+    x5c,
+  );
 }
 
 export async function buildStatusResponse({
@@ -46,7 +53,6 @@ export async function startMockAppStore(
   const production = await startMockStoreServer(productionResponse);
   const sandbox = await startMockStoreServer(sandboxResponse);
   const verifier = createAppStoreVerifier({
-    appId: 1234567890,
     rootCertificate: appStoreSigner.rootCertificate,
     issuerId: 'issuer-id',
     keyId: 'key-id',

@@ -1,6 +1,6 @@
 import {describe, expect, it, onTestFinished} from 'vitest';
-import {authenticateTransaction} from '../../src/subscription/stores/signedTransaction.js';
 import {enqueueJob} from '../../src/jobs/enqueueJob.js';
+import {verifySignedTransaction} from '../../src/subscription/stores/signedTransaction.js';
 import {createTestApi, type TestUser} from '../support/testApi.js';
 import {
   buildStatusResponse,
@@ -11,48 +11,69 @@ import {
 import {fetchSubscription, postReceipt} from './subscriptionApi.js';
 import {createTransactionSigner} from './transactionSigner.js';
 
-describe('authenticateTransaction', () => {
+describe('verifySignedTransaction', () => {
+  const OTHER_OID = '1.2.840.113635.100.6.1.2';
   const signer = createTransactionSigner();
-  const config = {appId: 1234567890, rootCertificate: signer.rootCertificate};
+  const root = signer.rootCertificate;
 
-  it.each([
-    ['Production', 'Production:2000000123456789'],
-    ['Sandbox', 'Sandbox:2000000123456789'],
-  ])('accepts a %s transaction', async (environment, expectedToken) => {
-    const transaction = await signTransaction({environment}, signer);
+  it.each(['Production', 'Sandbox'])('accepts a %s transaction', async environment => {
+    const jws = await signTransaction({environment}, signer);
 
-    expect(await authenticateTransaction(config, transaction)).toBe(expectedToken);
+    expect(await verifySignedTransaction(jws, root)).toMatchObject({
+      environment,
+      originalTransactionId: '2000000123456789',
+    });
   });
 
   it.each([
     ['of another app', {bundleId: 'com.other'}],
     ["from Xcode's local testing", {environment: 'Xcode'}],
+    ['signed before its certificate was valid', {signedDate: Date.parse('2019-01-01T00:00:00Z')}],
     ['signed after its certificate expired', {signedDate: Date.parse('2022-01-01T00:00:00Z')}],
   ])('refuses a transaction %s', async (_description, overrides) => {
-    const transaction = await signTransaction(overrides, signer);
+    const jws = await signTransaction(overrides, signer);
 
-    expect(await authenticateTransaction(config, transaction)).toBeNull();
+    expect(await verifySignedTransaction(jws, root)).toBeNull();
   });
 
   it('refuses a certificate chain with another root', async () => {
-    const transaction = await signTransaction({}, createTransactionSigner());
+    const jws = await signTransaction({}, createTransactionSigner());
 
-    expect(await authenticateTransaction(config, transaction)).toBeNull();
+    expect(await verifySignedTransaction(jws, root)).toBeNull();
   });
 
-  it('refuses a certificate that the root issued for another purpose', async () => {
-    const otherSigner = createTransactionSigner('1.2.840.113635.100.6.1.2');
-    const otherConfig = {...config, rootCertificate: otherSigner.rootCertificate};
-    const transaction = await signTransaction({}, otherSigner);
+  it('refuses a leaf that the intermediate did not issue', async () => {
+    const otherSigner = createTransactionSigner();
+    const x5c = [...otherSigner.chain.slice(0, 1), ...signer.chain.slice(1)];
+    const jws = await signTransaction({}, otherSigner, x5c);
 
-    expect(await authenticateTransaction(otherConfig, transaction)).toBeNull();
+    expect(await verifySignedTransaction(jws, root)).toBeNull();
+  });
+
+  it.each([
+    ['a leaf', {leafOid: OTHER_OID}],
+    ['an intermediate', {intermediateOid: OTHER_OID}],
+  ])('refuses %s that was issued for another purpose', async (_description, options) => {
+    const otherSigner = createTransactionSigner(options);
+    const jws = await signTransaction({}, otherSigner);
+
+    expect(await verifySignedTransaction(jws, otherSigner.rootCertificate)).toBeNull();
+  });
+
+  it.each([
+    ['no certificate', []],
+    ['malformed certificates', ['AAAA', 'AAAA', 'AAAA']],
+  ])('refuses a header with %s', async (_description, x5c) => {
+    const jws = await signTransaction({}, signer, x5c);
+
+    expect(await verifySignedTransaction(jws, root)).toBeNull();
   });
 
   it('refuses a payload that the signature does not cover', async () => {
     const [header, , signature] = (await signTransaction({}, signer)).split('.');
     const [, payload] = (await signTransaction({originalTransactionId: '1'}, signer)).split('.');
 
-    expect(await authenticateTransaction(config, `${header}.${payload}.${signature}`)).toBeNull();
+    expect(await verifySignedTransaction(`${header}.${payload}.${signature}`, root)).toBeNull();
   });
 });
 

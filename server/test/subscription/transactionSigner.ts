@@ -4,7 +4,9 @@ import jsrsasign from 'jsrsasign';
 
 export interface TransactionSigner {
   rootCertificate: X509Certificate;
-  signPayload(payload: JWTPayload): Promise<string>;
+  /** The leaf, intermediate and root certificates in base64. */
+  chain: string[];
+  signPayload(payload: JWTPayload, x5c?: string[]): Promise<string>;
 }
 
 interface Identity {
@@ -43,14 +45,17 @@ function issueCertificate(
 }
 
 /** Creates a certificate chain with the structure of the App Store's, valid during 2020. */
-export function createTransactionSigner(leafOid = APP_STORE_OID): TransactionSigner {
+export function createTransactionSigner({
+  intermediateOid = INTERMEDIATE_OID,
+  leafOid = APP_STORE_OID,
+} = {}): TransactionSigner {
   const root = createIdentity('Root');
   const intermediate = createIdentity('Intermediate');
   const leaf = createIdentity('Leaf');
-  const intermediateExtension = {extname: INTERMEDIATE_OID, extn: DER_NULL};
+  const intermediateExtension = {extname: intermediateOid, extn: DER_NULL};
   const leafExtension = {extname: leafOid, extn: DER_NULL};
   const rootCertificate = issueCertificate(root, root, [AUTHORITY_EXTENSION]);
-  const x5c = [
+  const chain = [
     issueCertificate(leaf, intermediate, [leafExtension]),
     issueCertificate(intermediate, root, [AUTHORITY_EXTENSION, intermediateExtension]),
     rootCertificate,
@@ -58,7 +63,8 @@ export function createTransactionSigner(leafOid = APP_STORE_OID): TransactionSig
 
   return {
     rootCertificate,
-    signPayload: payload =>
+    chain,
+    signPayload: (payload, x5c = chain) =>
       new SignJWT({signedDate: Date.parse('2020-06-01T00:00:00Z'), ...payload})
         .setProtectedHeader({alg: 'ES256', x5c})
         .sign(leaf.privateKey),

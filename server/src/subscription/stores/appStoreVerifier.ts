@@ -1,13 +1,13 @@
-import type {KeyObject} from 'node:crypto';
-import {Environment} from '@apple/app-store-server-library';
+import type {KeyObject, X509Certificate} from 'node:crypto';
 import {addMinutes} from 'date-fns';
 import {decodeJwt, SignJWT} from 'jose';
 import {z} from 'zod';
 import type {ReceiptVerifier, StoreSubscription} from '../receiptVerifier.js';
 import {APPLICATION_ID, findProductTier} from './products.js';
-import {authenticateTransaction, type SignedTransactionConfig} from './signedTransaction.js';
+import {verifySignedTransaction} from './signedTransaction.js';
 
-export interface AppStoreConfig extends SignedTransactionConfig {
+export interface AppStoreConfig {
+  rootCertificate: X509Certificate;
   issuerId: string;
   keyId: string;
   privateKey: KeyObject;
@@ -98,15 +98,22 @@ function toStoreSubscription(lastTransaction: LastTransaction): StoreSubscriptio
 export function createAppStoreVerifier(config: AppStoreConfig): ReceiptVerifier {
   return {
     // A transaction id alone proves nothing, because it is a number that can be guessed.
-    async authenticateReceipt({platform, storeToken: signedTransaction}) {
-      const storeToken = await authenticateTransaction(config, signedTransaction);
-      return storeToken === null ? null : {platform, storeToken};
+    async authenticateReceipt({platform, storeToken}) {
+      const transaction = await verifySignedTransaction(storeToken, config.rootCertificate);
+      if (transaction === null) {
+        return null;
+      }
+      // Renewals and plan changes keep the original id.
+      return {
+        platform,
+        storeToken: `${transaction.environment}:${transaction.originalTransactionId}`,
+      };
     },
 
     async fetchSubscription({storeToken}, now) {
       const [environment, transactionId] = storeToken.split(':');
       // App Review and TestFlight make purchases in the sandbox.
-      const apiUrl = environment === Environment.SANDBOX ? config.sandboxUrl : config.productionUrl;
+      const apiUrl = environment === 'Sandbox' ? config.sandboxUrl : config.productionUrl;
       const response = await fetch(`${apiUrl}/inApps/v1/subscriptions/${transactionId}`, {
         headers: {Authorization: `Bearer ${await signBearerToken(config, now)}`},
         signal: AbortSignal.timeout(config.timeoutMs),

@@ -30,7 +30,6 @@ function createPrivateKeySchema(keyType: 'ec' | 'rsa'): z.ZodType<KeyObject, str
 }
 
 export const storeEnvironmentSchema = z.object({
-  APP_STORE_APP_ID: z.string().regex(/^\d+$/, 'Expected a number').transform(Number),
   APP_STORE_ISSUER_ID: z.string().min(1),
   APP_STORE_KEY_ID: z.string().min(1),
   APP_STORE_PRIVATE_KEY: createPrivateKeySchema('ec'),
@@ -47,7 +46,6 @@ export function createStoreReceiptVerifier(
 ): ReceiptVerifier {
   const verifierByPlatform = {
     ios: createAppStoreVerifier({
-      appId: environment.APP_STORE_APP_ID,
       rootCertificate: environment.APP_STORE_ROOT_CERTIFICATE,
       issuerId: environment.APP_STORE_ISSUER_ID,
       keyId: environment.APP_STORE_KEY_ID,

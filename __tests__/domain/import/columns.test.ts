@@ -9,7 +9,7 @@ describe('recogniseHeader', () => {
     ['ownershipSharePct', ['Share', '% Owned', 'Share (%)', 'Ownership %']],
     ['type', ['Type', 'Property Type']],
     ['bedrooms', ['Beds', 'Bedrooms', 'No. of Beds']],
-    ['purchaseDate', ['Purchase Date', 'Date Bought', 'purchase_date']],
+    ['purchaseDate', ['Purchase Date', 'Date Bought', 'Bought', 'purchase_date']],
     ['purchasePrice', ['Purchase Price', 'Price Paid', 'Purchase price (£)']],
     ['deposit', ['Deposit']],
     ['depositPct', ['Deposit %']],
@@ -36,6 +36,14 @@ describe('recogniseHeader', () => {
 describe('matchColumns', () => {
   it('matches neither of two headers with one meaning', () => {
     expect(matchColumns(['Address', 'Value', 'Est Value'])).toEqual(['addressLine', null, null]);
+  });
+
+  it('matches Property to the address when no other header does', () => {
+    expect(matchColumns(['Property', 'Rent'])).toEqual(['addressLine', 'monthlyRent']);
+  });
+
+  it('ignores Property beside an address', () => {
+    expect(matchColumns(['Property', 'Address'])).toEqual([null, 'addressLine']);
   });
 
   it('matches every header of the template', () => {

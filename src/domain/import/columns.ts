@@ -46,7 +46,14 @@ const HEADERS_BY_COLUMN: Record<Column, [string, ...string[]]> = {
   ownershipSharePct: ['Share', '% Owned', 'Ownership Share', 'Ownership %'],
   type: ['Property Type', 'Type'],
   bedrooms: ['Bedrooms', 'Beds', 'No of Bedrooms', 'Number of Bedrooms', 'No of Beds'],
-  purchaseDate: ['Purchase Date', 'Date Bought', 'Date Purchased', 'Date of Purchase'],
+  purchaseDate: [
+    'Purchase Date',
+    'Date Bought',
+    'Date Purchased',
+    'Date of Purchase',
+    'Bought',
+    'Purchased',
+  ],
   purchasePrice: ['Purchase Price', 'Price Paid'],
   deposit: ['Deposit'],
   depositPct: ['Deposit %'],
@@ -132,9 +139,13 @@ export function findContestedColumns(headers: readonly string[]): Column[] {
 /** Leaves contested columns unmatched, for the user to choose. */
 export function matchColumns(headers: readonly string[]): ColumnMapping {
   const contestedColumns = findContestedColumns(headers);
-  return headers
-    .map(recogniseHeader)
-    .map(column => (column && contestedColumns.includes(column) ? null : column));
+  const mapping = headers.map(recogniseHeader);
+  // Beside an address column, `Property` holds a nickname or a number.
+  const propertyIndex = headers.map(normaliseHeader).indexOf('property');
+  if (propertyIndex >= 0 && !mapping.includes('addressLine')) {
+    mapping[propertyIndex] = 'addressLine';
+  }
+  return mapping.map(column => (column && contestedColumns.includes(column) ? null : column));
 }
 
 /** Gives `column` to the file's column at `columnIndex`, and takes it from any other. */

@@ -63,6 +63,10 @@ export function calculateAnnualSaving(
   return Math.max(0, (balance * (ratePct - marketRatePct)) / 100);
 }
 
+function isFixRunning({mortgage, balance}: MortgagePosition, today: IsoDate): boolean {
+  return balance > 0 && mortgage.fixEnd !== null && mortgage.fixEnd >= today;
+}
+
 /** The lender's test: annual rent ÷ (required cover × stressed rate). */
 function calculateRentLimitedLoan(
   holding: Holding,
@@ -87,22 +91,23 @@ function calculateRefinanceOption(
   today: IsoDate,
 ): RefinanceOption {
   const {positions, value, debt} = holding;
+  const {marketRatePct, targetLtvPct} = assumptions;
   const fixStatuses = positions.map(position => getFixStatus(position, today));
-  const runningFixes = listUpcomingFixEnds([holding], today);
-  const getSaving = (position: MortgagePosition): number =>
-    calculateAnnualSaving(position, assumptions.marketRatePct);
-  const getCharge = ({mortgage}: MortgagePosition): number => calculateErc(mortgage, today);
-  const releasableEquity = Math.max(0, (value * assumptions.targetLtvPct) / 100 - debt);
+  const runningFixes = positions.filter(position => isFixRunning(position, today));
+  const switchedPositions = positions.filter(
+    position => calculateAnnualSaving(position, marketRatePct) > 0,
+  );
+  const releasableEquity = Math.max(0, (value * targetLtvPct) / 100 - debt);
   const maximumLoan = calculateRentLimitedLoan(holding, assumptions);
   const rentLimitedEquity = Math.max(0, maximumLoan - debt);
   return {
     holding,
-    annualSaving: sumBy(positions, getSaving),
-    releasableEquity,
-    exitCharge: sumBy(positions, getCharge),
-    switchingCharge: sumBy(positions, position =>
-      getSaving(position) > 0 ? getCharge(position) : 0,
+    annualSaving: sumBy(switchedPositions, position =>
+      calculateAnnualSaving(position, marketRatePct),
     ),
+    releasableEquity,
+    exitCharge: sumBy(positions, ({mortgage}) => calculateErc(mortgage, today)),
+    switchingCharge: sumBy(switchedPositions, ({mortgage}) => calculateErc(mortgage, today)),
     fixEndPaymentChange:
       runningFixes.length > 0
         ? sumBy(runningFixes, ({mortgage}) => calculateFixEndPaymentChange(mortgage))
@@ -148,10 +153,10 @@ export function listUpcomingFixEnds(
 ): UpcomingFixEnd[] {
   return holdings
     .flatMap(({property, positions}) =>
-      positions.flatMap(({mortgage, balance}) => {
+      positions.flatMap(position => {
+        const {mortgage} = position;
         const {fixEnd} = mortgage;
-        const isUpcoming = fixEnd !== null && fixEnd >= today && balance > 0;
-        return isUpcoming
+        return fixEnd !== null && isFixRunning(position, today)
           ? [{property, mortgage, fixEnd, dayCount: countDaysBetween(today, fixEnd)}]
           : [];
       }),

@@ -10,8 +10,10 @@ if (!inputPath) {
   process.exit(1);
 }
 
-const centroids = await computeSectorCentroids(
-  readPostcodeFile(resolve(process.env.INIT_CWD ?? '.', inputPath)),
-);
+const batches = [];
+for await (const records of readPostcodeFile(resolve(process.env.INIT_CWD ?? '.', inputPath))) {
+  batches.push(records);
+}
+const centroids = computeSectorCentroids(batches.flat());
 await writeFile(SECTOR_CENTROIDS_FILE, formatSectorCentroids(centroids));
 console.log(`Wrote ${centroids.length} sectors to ${SECTOR_CENTROIDS_FILE.pathname}`);

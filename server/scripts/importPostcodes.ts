@@ -8,8 +8,11 @@ import {queueValuationUpdates} from '../src/valuations/jobs.js';
 const USAGE = 'Usage: DATABASE_URL=<url> npm run import:postcodes --prefix server -- <file>';
 const PROGRESS_ROW_COUNT = 100_000;
 
+let printedRowCount = 0;
+
 function printProgress(rowCount: number): void {
-  if (rowCount % PROGRESS_ROW_COUNT === 0) {
+  if (rowCount >= printedRowCount + PROGRESS_ROW_COUNT) {
+    printedRowCount = rowCount;
     console.log(`Read ${rowCount} postcodes`);
   }
 }
@@ -23,8 +26,8 @@ if (!inputPath || !databaseUrl) {
 
 const {database, pool} = connectDatabase(databaseUrl, createLogger('warn'));
 try {
-  const records = readPostcodeFile(resolve(process.env.INIT_CWD ?? '.', inputPath));
-  console.log(`Imported ${await importPostcodes(pool, records, printProgress)} postcodes`);
+  const batches = readPostcodeFile(resolve(process.env.INIT_CWD ?? '.', inputPath));
+  console.log(`Imported ${await importPostcodes(pool, batches, printProgress)} postcodes`);
   await queueValuationUpdates(database, null);
   console.log('Queued every property for geocoding');
 } catch (error) {

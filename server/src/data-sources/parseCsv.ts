@@ -11,10 +11,14 @@ export function parseCsv(input: Readable): AsyncIterable<string[]> {
   return pipeline(input, parse({bom: true, skipEmptyLines: true}), ignoreError);
 }
 
-/** Streams the rows of a `.csv` or `.csv.gz` file. */
-export function readCsvFile(path: string): AsyncIterable<string[]> {
+/** Streams a `.csv` or `.csv.gz` file. */
+export function openCsvFile(path: string): Readable {
   const file = createReadStream(path);
-  return parseCsv(path.endsWith('.gz') ? pipeline(file, createGunzip(), ignoreError) : file);
+  return path.endsWith('.gz') ? pipeline(file, createGunzip(), ignoreError) : file;
+}
+
+export function readCsvFile(path: string): AsyncIterable<string[]> {
+  return parseCsv(openCsvFile(path));
 }
 
 export function getColumnIndex(header: string[], namePattern: RegExp): number {

@@ -24,11 +24,9 @@ function computeCentroid(sector: string, authorities: AuthorityTotals[]): Sector
 }
 
 /** Averages, for each sector, the postcodes that have coordinates and a local authority. */
-export async function computeSectorCentroids(
-  records: AsyncIterable<PostcodeRecord> | Iterable<PostcodeRecord>,
-): Promise<SectorCentroid[]> {
+export function computeSectorCentroids(records: PostcodeRecord[]): SectorCentroid[] {
   const authoritiesBySector = new Map<string, AuthorityTotals[]>();
-  for await (const {postcode, authorityCode, regionCode, easting, northing} of records) {
+  for (const {postcode, authorityCode, regionCode, easting, northing} of records) {
     if (authorityCode === null || easting === null || northing === null) {
       continue;
     }

@@ -3,36 +3,32 @@ import type pg from 'pg';
 import {from as copyFrom} from 'pg-copy-streams';
 import type {PostcodeRecord} from './postcode.js';
 
-const BATCH_ROW_COUNT = 5000;
+/** The readers validate each field against a pattern, so none needs CSV quoting. */
+function formatRow({postcode, authorityCode, easting, northing}: PostcodeRecord): string {
+  return `${postcode},${authorityCode ?? ''},${easting ?? ''},${northing ?? ''}\n`;
+}
 
 /**
- * Replaces the `postcodes` table with `records`, and returns the row count. The rows load into a
+ * Replaces the `postcodes` table with `batches`, and returns the row count. The rows load into a
  * new table inside one transaction, so lookups use the old table until the commit, and any error
  * leaves it in place.
  */
 export async function importPostcodes(
   pool: pg.Pool,
-  records: AsyncIterable<PostcodeRecord>,
+  batches: AsyncIterable<PostcodeRecord[]>,
   onProgress: (rowCount: number) => void,
 ): Promise<number> {
   let rowCount = 0;
 
-  // The readers validate each field against a pattern, so none needs CSV quoting.
   async function* formatBatches(): AsyncIterable<string> {
-    let batch = '';
-    for await (const {postcode, authorityCode, easting, northing} of records) {
-      batch += `${postcode},${authorityCode ?? ''},${easting ?? ''},${northing ?? ''}\n`;
-      rowCount += 1;
-      if (rowCount % BATCH_ROW_COUNT === 0) {
-        yield batch;
-        batch = '';
-        onProgress(rowCount);
-      }
+    for await (const records of batches) {
+      yield records.map(formatRow).join('');
+      rowCount += records.length;
+      onProgress(rowCount);
     }
     if (rowCount === 0) {
       throw new Error('The file contains no postcodes in Great Britain: rowCount=0');
     }
-    yield batch;
   }
 
   const client = await pool.connect();

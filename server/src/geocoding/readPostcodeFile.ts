@@ -1,8 +1,10 @@
+import type {Readable} from 'node:stream';
 import {text as readText} from 'node:stream/consumers';
 import {openPromise as openZipFile, type Entry, type ZipFile} from 'yauzl';
-import {getColumnIndex, parseCsv, readCsvFile} from '../data-sources/parseCsv.js';
+import {getColumnIndex, openCsvFile} from '../data-sources/parseCsv.js';
 import {parsePostcodeFields} from './parsePostcodeFields.js';
 import type {PostcodeRecord} from './postcode.js';
+import {readRowBatches} from './readRowBatches.js';
 
 const CODE_POINT_METADATA_PATTERN = /(^|\/)Doc\/metadata\.txt$/i;
 const CODE_POINT_ROW_COUNT_PATTERN = /^\s*([A-Z]{1,2})\s+(\d+)\s*$/gm;
@@ -30,25 +32,26 @@ function getEntry(entries: Entry[], namePattern: RegExp): Entry {
   return entry;
 }
 
+function parseCodePointRow(row: string[]): PostcodeRecord | null {
+  const [postcode, , easting, northing, , , healthAuthorityCode = '', , authorityCode] = row;
+  const regionCode = REGION_CODE_BY_HEALTH_AUTHORITY[healthAuthorityCode];
+  return parsePostcodeFields({postcode, authorityCode, regionCode, easting, northing});
+}
+
 /** Reads each area that the metadata lists, and verifies its row count. */
 async function* readCodePointOpen(
   zipFile: ZipFile,
   entries: Entry[],
-): AsyncIterable<PostcodeRecord> {
+): AsyncIterable<PostcodeRecord[]> {
   const metadataEntry = getEntry(entries, CODE_POINT_METADATA_PATTERN);
   const metadata = await readText(await zipFile.openReadStreamPromise(metadataEntry));
 
   for (const [, area, expectedRowCount] of metadata.matchAll(CODE_POINT_ROW_COUNT_PATTERN)) {
     const entry = getEntry(entries, new RegExp(`(^|/)Data/CSV/${area}\\.csv$`, 'i'));
     let rowCount = 0;
-    for await (const row of parseCsv(await zipFile.openReadStreamPromise(entry))) {
-      const [postcode, , easting, northing, , , healthAuthorityCode = '', , authorityCode] = row;
-      const regionCode = REGION_CODE_BY_HEALTH_AUTHORITY[healthAuthorityCode];
-      const record = parsePostcodeFields({postcode, authorityCode, regionCode, easting, northing});
-      rowCount += 1;
-      if (record) {
-        yield record;
-      }
+    for await (const rows of readRowBatches(await zipFile.openReadStreamPromise(entry))) {
+      rowCount += rows.length;
+      yield rows.map(parseCodePointRow).filter(record => record !== null);
     }
     if (rowCount !== Number(expectedRowCount)) {
       throw new Error(
@@ -75,21 +78,15 @@ function createOnsRowParser(header: string[]): (row: string[]) => PostcodeRecord
     });
 }
 
-async function* readOnsDirectory(rows: AsyncIterable<string[]>): AsyncIterable<PostcodeRecord> {
+async function* readOnsDirectory(input: Readable): AsyncIterable<PostcodeRecord[]> {
   let parseRow: ReturnType<typeof createOnsRowParser> | undefined;
-  for await (const row of rows) {
-    if (!parseRow) {
-      parseRow = createOnsRowParser(row);
-      continue;
-    }
-    const record = parseRow(row);
-    if (record) {
-      yield record;
-    }
+  for await (const rows of readRowBatches(input)) {
+    parseRow ??= createOnsRowParser(rows.shift() ?? []);
+    yield rows.map(parseRow).filter(record => record !== null);
   }
 }
 
-async function* readArchive(path: string): AsyncIterable<PostcodeRecord> {
+async function* readArchive(path: string): AsyncIterable<PostcodeRecord[]> {
   const zipFile = await openZipFile(path, {lazyEntries: true, autoClose: false});
   try {
     const entries: Entry[] = [];
@@ -98,14 +95,17 @@ async function* readArchive(path: string): AsyncIterable<PostcodeRecord> {
     }
     const onsEntry = entries.find(({fileName}) => ONS_DIRECTORY_PATTERN.test(fileName));
     yield* onsEntry
-      ? readOnsDirectory(parseCsv(await zipFile.openReadStreamPromise(onsEntry)))
+      ? readOnsDirectory(await zipFile.openReadStreamPromise(onsEntry))
       : readCodePointOpen(zipFile, entries);
   } finally {
     zipFile.close();
   }
 }
 
-/** Streams OS Code-Point Open (`.zip`) or the ONS Postcode Directory (`.zip`, `.csv`, `.csv.gz`). */
-export function readPostcodeFile(path: string): AsyncIterable<PostcodeRecord> {
-  return /\.zip$/i.test(path) ? readArchive(path) : readOnsDirectory(readCsvFile(path));
+/**
+ * Streams, in batches, OS Code-Point Open (`.zip`) or the ONS Postcode Directory (`.zip`, `.csv`,
+ * `.csv.gz`).
+ */
+export async function* readPostcodeFile(path: string): AsyncIterable<PostcodeRecord[]> {
+  yield* /\.zip$/i.test(path) ? readArchive(path) : readOnsDirectory(openCsvFile(path));
 }

@@ -5,7 +5,7 @@ import {calculateMedian} from '../../src/valuations/estimates.js';
 import {createProperty} from '../support/records.js';
 import {buildSeries, getValuation, startMarketTest} from '../valuations/stubMarket.js';
 import {buildPriceIndexCsv} from './providerBodies.js';
-import {writeTemporaryFiles} from './temporaryFiles.js';
+import {writeTemporaryFiles} from '../support/temporaryFiles.js';
 
 const START_DATE = '2025-01-10';
 const clock = (): Date => new Date('2027-01-10T12:00:00Z');

@@ -5,7 +5,7 @@ import {geocodePostcode} from '../../src/geocoding/geocodePostcode.js';
 import {importPostcodes} from '../../src/geocoding/importPostcodes.js';
 import {listPossiblePostcodes} from '../../src/geocoding/postcode.js';
 import {readPostcodeFile} from '../../src/geocoding/readPostcodeFile.js';
-import {writeTemporaryFiles} from '../data-sources/temporaryFiles.js';
+import {writeTemporaryFiles} from '../support/temporaryFiles.js';
 import {createTestDatabase} from '../support/testDatabase.js';
 
 const ONS_HEADER = 'pcds,doterm,lad26cd,east1m,north1m';
@@ -49,6 +49,7 @@ describe('importPostcodes', () => {
   it.each([
     ['codepo_gb.zip', buildCodePointZip('      ZZ\t1', CODE_POINT_ROW)],
     ['onspd.csv', buildOnsCsv(ONS_ROW)],
+    ['byte-order-mark.csv', `\uFEFF${buildOnsCsv(ONS_ROW)}`],
     ['onspd.csv.gz', gzipSync(strToU8(buildOnsCsv(ONS_ROW)))],
     ['onspd.zip', zipSync({'Data/ONSPD_AUG_2026_UK.csv': strToU8(buildOnsCsv(ONS_ROW))})],
     ['before-2025.csv', 'PCD,OSEAST1M,OSNRTH1M,OSLAUA\nZZ11AA,384756,0398553,E08000003'],
@@ -92,24 +93,38 @@ describe('importPostcodes', () => {
     },
   );
 
-  it('reports progress every 5,000 rows', async () => {
+  it('reports progress during a file of several chunks', async () => {
     const sectors = Array.from({length: 26}, (_, index) => `ZZ${index} 1`);
     const rows = sectors.flatMap(listPossiblePostcodes).map(postcode => `${postcode},,,1,1`);
     const rowCounts: number[] = [];
 
     await importFile('onspd.csv', buildOnsCsv(...rows), rowCount => rowCounts.push(rowCount));
 
-    expect(rowCounts).toEqual([5000, 10_000]);
+    expect(rowCounts[0]).toBeLessThan(10_400);
+    expect(rowCounts.at(-1)).toBe(10_400);
+  });
+
+  it('names a file that does not exist', async () => {
+    const records = readPostcodeFile(join(await writeTemporaryFiles({}), 'missing.csv'));
+
+    await expect(importPostcodes(pool, records, () => {})).rejects.toThrow(/ENOENT.*missing\.csv/);
   });
 
   const otherRow = '"ZZ2 2BB","","E08000003","1","1"';
   it.each([
     ['no rows', 'bad.csv', buildOnsCsv(), 'contains no postcodes'],
     ['an unknown header', 'bad.csv', 'name,age\nx,1', 'no column that matches'],
-    ['a truncated row', 'bad.csv', buildOnsCsv(otherRow, '"ZZ2 2BD",""'), 'Invalid Record Length'],
+    [
+      'a truncated row',
+      'bad.csv',
+      buildOnsCsv(otherRow, '"ZZ2 2BD",""'),
+      'fieldCount=2, expected=5',
+    ],
     ['a duplicate', 'bad.csv', buildOnsCsv(otherRow, otherRow), 'could not create unique index'],
     ['a bad coordinate', 'bad.csv', buildOnsCsv('ZZ2 2BB,,,east,1'), 'coordinate=east'],
-    ['a bad authority', 'bad.csv', buildOnsCsv('ZZ2 2BB,,"a,b",1,1'), 'authorityCode=a,b'],
+    ['a bad authority', 'bad.csv', buildOnsCsv('ZZ2 2BB,,"a\\b",1,1'), 'authorityCode=a\\b'],
+    ['a comma in a field', 'bad.csv', buildOnsCsv('ZZ2 2BB,,"a,b",1,1'), 'fieldCount=6'],
+    ['an unclosed quote', 'bad.csv', buildOnsCsv('ZZ2 2BB,,,1,"39'), 'coordinate="39'],
     [
       'truncated gzip',
       'bad.csv.gz',

@@ -72,8 +72,8 @@ describe('resolveLocation', () => {
 });
 
 describe('computeSectorCentroids', () => {
-  it('averages the postcodes that have coordinates', async () => {
-    const centroids = await computeSectorCentroids([
+  it('averages the postcodes that have coordinates', () => {
+    const centroids = computeSectorCentroids([
       buildRecord({easting: 384_656}),
       buildRecord({easting: 384_856}),
       buildRecord({easting: null, northing: null}),
@@ -82,9 +82,9 @@ describe('computeSectorCentroids', () => {
     expect(centroids).toMatchObject([{sector: 'M1 1', lat: 53.48347, lng: -2.23118}]);
   });
 
-  it('assigns the authority that contains most postcodes', async () => {
+  it('assigns the authority that contains most postcodes', () => {
     const records = [buildRecord({authorityCode: 'E08000006'}), buildRecord(), buildRecord()];
 
-    expect(await computeSectorCentroids(records)).toMatchObject([{authorityCode: 'E08000003'}]);
+    expect(computeSectorCentroids(records)).toMatchObject([{authorityCode: 'E08000003'}]);
   });
 });

@@ -38,7 +38,7 @@ export const marketValuationSchema = z
   })
   .meta({id: 'MarketValuation'});
 
-export const comparableSaleSchema = z
+const comparableSaleSchema = z
   .object({
     transactionId: z.string(),
     address: z.string(),

@@ -9,6 +9,11 @@ export type Urgency = 'interactive' | 'background';
 
 const PRIORITY_BY_URGENCY: Record<Urgency, number> = {interactive: 0, background: 10};
 
+/** The SQL condition that a row of `valuations` has a pending source. */
+export const IS_VALUATION_PENDING = sql<boolean>`
+  (result is null or 'pending' in (result->'registry'->>'status', result->'epc'->>'status'))
+`;
+
 /**
  * A named queue runs one job at a time across all replicas. That bounds the load on a provider,
  * and a duplicate job finds the cache fresh instead of fetching again.
@@ -72,8 +77,7 @@ export async function queueValuationUpdates(
       identifier => 'updateValuation',
       payload => json_build_object('propertyId', property_id),
       priority => case
-        when result is null or 'pending' in (result->'registry'->>'status', result->'epc'->>'status')
-          then ${PRIORITY_BY_URGENCY.interactive}::integer
+        when ${IS_VALUATION_PENDING} then ${PRIORITY_BY_URGENCY.interactive}::integer
         else ${PRIORITY_BY_URGENCY.background}::integer
       end
     ))

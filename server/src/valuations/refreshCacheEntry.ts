@@ -13,8 +13,12 @@ type RefreshFunction = (
   urgency: Urgency,
 ) => Promise<void>;
 
-/** One certificate that the provider cannot serve must not block its whole sector. */
 const MAX_FAILED_POSTCODE_SHARE = 0.05;
+
+/** One certificate that the provider cannot serve must not block its whole sector, however small. */
+function getMaxFailureCount(postcodeCount: number): number {
+  return Math.min(Math.ceil(postcodeCount * MAX_FAILED_POSTCODE_SHARE), postcodeCount - 1);
+}
 
 const refreshPriceIndex: RefreshFunction = async ({database, clock, dataSources}, entry) => {
   const allSeries = await dataSources.priceIndex.fetchPriceIndex();
@@ -54,7 +58,7 @@ const refreshFloorAreas: RefreshFunction = async (dependencies, entry) => {
       await saveFloorAreas(database, sector, sales, floorAreas);
     } catch (error) {
       failureCount += 1;
-      if (failureCount > salesByPostcode.size * MAX_FAILED_POSTCODE_SHARE) {
+      if (failureCount > getMaxFailureCount(salesByPostcode.size)) {
         throw error;
       }
       logger.warn({err: error}, 'Floor area lookup failed for one postcode');

@@ -39,7 +39,7 @@ async function lookUpCertificate(
   const certificate = await dataSources.certificates
     .fetchCertificate(postcode, addressLine)
     .catch((error: unknown) => {
-      logger.warn({err: error, propertyId}, 'Certificate lookup failed');
+      logger.warn({err: error}, 'Certificate lookup failed');
       return 'failed' as const;
     });
 

@@ -1,7 +1,12 @@
 import {sql} from 'kysely';
 import type {Database} from '../database/database.js';
 import {getStaleThreshold, isFresh} from './cacheEntries.js';
-import {queueCacheRefresh, queueCertificateRefresh} from './jobs.js';
+import {
+  IS_VALUATION_PENDING,
+  queueCacheRefresh,
+  queueCertificateRefresh,
+  queuePreparation,
+} from './jobs.js';
 
 /** Deletes the stale sectors in which no user has a property any more. */
 async function evictUnusedSectors(database: Database, now: Date): Promise<void> {
@@ -49,9 +54,25 @@ async function queueStaleCertificates(database: Database, now: Date): Promise<vo
   }
 }
 
-/** The scheduled task: queues a fetch of everything that is stale or whose last fetch failed. */
+/**
+ * A valuation can wait for a fetch that nothing has queued, such as after a postcode import moves
+ * its property from Scotland to England.
+ */
+async function queuePendingValuations(database: Database): Promise<void> {
+  const valuations = await database
+    .selectFrom('valuations')
+    .select('propertyId')
+    .where(IS_VALUATION_PENDING)
+    .execute();
+  for (const {propertyId} of valuations) {
+    await queuePreparation(database, propertyId);
+  }
+}
+
+/** The scheduled task: queues a fetch of everything that is missing, stale or failed. */
 export async function refreshStaleData(database: Database, now: Date): Promise<void> {
   await evictUnusedSectors(database, now);
   await queueStaleCacheEntries(database, now);
   await queueStaleCertificates(database, now);
+  await queuePendingValuations(database);
 }

@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {queueValuationUpdates} from '../../src/valuations/jobs.js';
 import {createProperty} from '../support/records.js';
 import {TEST_START_TIME} from '../support/testApi.js';
 import {
@@ -141,6 +142,23 @@ describe('the scheduled refresh', () => {
       epcValue: 247_500,
       registry: {status: 'available', dataFetchedAt: TEST_START_TIME},
     });
+  });
+
+  it('values a property that a postcode import has moved from Scotland to England', async () => {
+    const {api, user} = await startMarketTest();
+    const postcode = 'EH3 9DR';
+    await createProperty(user, {postcode});
+    await api.runJobs();
+    await api.database
+      .insertInto('postcodes')
+      .values({postcode, authorityCode: 'E06000057'})
+      .execute();
+    await queueValuationUpdates(api.database, null);
+    await api.runJobs();
+
+    await runScheduledRefresh(api, ONE_HOUR_LATER);
+
+    expect((await getValuation(user)).registry.status).toBe('insufficientData');
   });
 
   it('evicts a stale sector that has no property', async () => {

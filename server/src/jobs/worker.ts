@@ -9,6 +9,7 @@ import {
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import {createPool} from '../database/database.js';
+import {failTasksOnShutdown} from './failTasksOnShutdown.js';
 import {createWorkerLogger} from './workerLogger.js';
 
 export interface WorkerOptions {
@@ -29,7 +30,7 @@ const MAX_RECOVERY_INTERVAL_MS = 15_000;
 export function createRunnerOptions(pool: pg.Pool, tasks: TaskList, logger: Logger): RunnerOptions {
   return {
     pgPool: pool,
-    taskList: tasks,
+    taskList: failTasksOnShutdown(tasks),
     logger: createWorkerLogger(logger),
     noHandleSignals: true,
     // Without batching, a lost connection while a job completes is an unhandled rejection, which
@@ -38,11 +39,19 @@ export function createRunnerOptions(pool: pg.Pool, tasks: TaskList, logger: Logg
   };
 }
 
-/** By itself, graphile-worker unlocks the jobs of a dead process only after four hours. */
-async function unlockTimedOutJobs(pool: pg.Pool, jobTimeoutMs: number): Promise<void> {
+/**
+ * By itself, graphile-worker releases the locks of a dead process only after four hours. A queue
+ * can be locked without a job: if a timed-out job completes during its rerun, neither run unlocks
+ * the queue. No public view shows that lock.
+ */
+async function releaseTimedOutLocks(pool: pg.Pool, jobTimeoutMs: number): Promise<void> {
   await pool.query(
     `select graphile_worker.force_unlock_workers(array(
-       select distinct locked_by from graphile_worker.jobs
+       select distinct locked_by from (
+         select locked_by, locked_at from graphile_worker.jobs
+         union all
+         select locked_by, locked_at from graphile_worker._private_job_queues
+       ) locks
        where locked_at < now() - $1 * interval '1 millisecond'
      ))`,
     [jobTimeoutMs],
@@ -56,12 +65,16 @@ function wakeWorkersAfterQueueUnlock({events}: Runner): void {
   events.once('pool:gracefulShutdown', () => (isStopping = true));
   events.on('job:complete', ({worker, job}) => {
     if (job.job_queue_id !== null) {
-      setTimeout(() => isStopping || worker.workerPool.nudge(1), QUEUE_UNLOCK_DELAY_MS).unref();
+      setTimeout(() => {
+        if (!isStopping) {
+          worker.workerPool.nudge(1);
+        }
+      }, QUEUE_UNLOCK_DELAY_MS).unref();
     }
   });
 }
 
-/** Runs jobs on a pool of its own. Resolves to a function that finishes running jobs and stops. */
+/** Runs jobs on a pool of its own. Resolves to a function that stops it. */
 export async function startWorker(options: WorkerOptions): Promise<() => Promise<void>> {
   const {databaseUrl, logger, tasks, cronItems, jobTimeoutMs} = options;
   const pool = createPool({connectionString: databaseUrl, max: CONCURRENCY + 1}, logger);
@@ -84,7 +97,7 @@ export async function startWorker(options: WorkerOptions): Promise<() => Promise
 
   async function recover(): Promise<void> {
     try {
-      await unlockTimedOutJobs(pool, jobTimeoutMs);
+      await releaseTimedOutLocks(pool, jobTimeoutMs);
       if (runner === undefined) {
         await startRunner();
       }

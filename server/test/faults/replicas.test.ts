@@ -67,7 +67,7 @@ it('loses no write, exceeds no limit and resumes jobs after a kill and lost conn
   const {api, user, sharedId, first, urls} = await startCluster();
   const proClient = createClient(urls, user);
   const limitedClient = createClient(urls, await api.createUser('standard'));
-  const acknowledgedIds = {pro: [sharedId], limited: [] as string[]};
+  const acknowledgedIds: Record<'pro' | 'limited', string[]> = {pro: [sharedId], limited: []};
 
   async function injectFault(round: number): Promise<void> {
     if (round === 3) {

@@ -1,8 +1,8 @@
 import {EventEmitter, once} from 'node:events';
-import {setTimeout} from 'node:timers/promises';
+
 import type {Task} from 'graphile-worker';
 import {sql} from 'kysely';
-import {afterAll, beforeEach, expect, it, onTestFinished, vi} from 'vitest';
+import {afterAll, beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
 import {enqueueJob} from '../../src/jobs/enqueueJob.js';
 import {startWorker} from '../../src/jobs/worker.js';
 import {createLogger} from '../../src/logger.js';
@@ -66,6 +66,17 @@ it('runs a job that a dead process left locked', async () => {
   await waitUntil(async () => expect(await countJobs()).toBe(0));
 });
 
+it('runs the jobs of a queue that is locked without a running job', async () => {
+  await enqueueJob(database, 'task', {}, {queueName: 'queue'});
+  await sql`
+    update graphile_worker._private_job_queues set locked_at = now(), locked_by = 'dead'
+  `.execute(database);
+
+  await runWorker(vi.fn());
+
+  await waitUntil(async () => expect(await countJobs()).toBe(0));
+});
+
 it('recovers from a lost connection while a job completes', async () => {
   // Completion deletes the job's row. The sequence makes only the first attempt fail.
   await sql`
@@ -89,23 +100,41 @@ it('recovers from a lost connection while a job completes', async () => {
   expect(task).toHaveBeenCalledTimes(2);
 });
 
-it('finishes running jobs when it stops, including one of a named queue', async () => {
-  const jobGates = new EventEmitter();
-  const stopWorker = await startWorker({
-    ...WORKER_OPTIONS,
-    jobTimeoutMs: 60_000,
-    tasks: {
-      short: async () => void (await once(jobGates, 'open')),
-      long: () => once(jobGates, 'open').then(() => setTimeout(200)),
-    },
+describe('a shutdown', () => {
+  /** Stops a worker during two jobs. `short` then completes, and `endless` never does. */
+  async function stopDuringJobs(): Promise<void> {
+    const signals = new EventEmitter();
+    const stopWorker = await startWorker({
+      ...WORKER_OPTIONS,
+      jobTimeoutMs: 600_000,
+      tasks: {short: () => once(signals, 'finish'), endless: () => once(signals, 'never')},
+    });
+    await enqueueJob(database, 'short', {}, {queueName: 'short'});
+    await enqueueJob(database, 'endless', {}, {queueName: 'endless'});
+    await waitUntil(() =>
+      expect(signals.eventNames()).toEqual(expect.arrayContaining(['finish', 'never'])),
+    );
+    const stopped = stopWorker();
+    signals.emit('finish');
+    await stopped;
+  }
+
+  async function listJobs(taskName: string): Promise<unknown[]> {
+    const {rows} = await sql`
+      select locked_by from graphile_worker.jobs where task_identifier = ${taskName}
+    `.execute(database);
+    return rows;
+  }
+
+  it('completes a job that finishes in time', async () => {
+    await stopDuringJobs();
+
+    expect(await listJobs('short')).toEqual([]);
   });
-  await enqueueJob(database, 'short', {}, {queueName: 'queue'});
-  await enqueueJob(database, 'long', {});
-  await waitUntil(() => expect(jobGates.listenerCount('open')).toBe(2));
 
-  const stopped = stopWorker();
-  jobGates.emit('open');
-  await stopped;
+  it('unlocks a job that does not finish', async () => {
+    await stopDuringJobs();
 
-  expect(await countJobs()).toBe(0);
+    expect(await listJobs('endless')).toEqual([{lockedBy: null}]);
+  });
 });

@@ -6,11 +6,11 @@ const emailSchema = z.email().max(LIMITS.maxTextLength).toLowerCase();
 const newPasswordSchema = z.string().min(LIMITS.minPasswordLength).max(LIMITS.maxTextLength);
 const refreshTokenBodySchema = z.object({refreshToken: z.string().min(1).max(500)});
 
-export const sessionSchema = z
+const sessionSchema = z
   .object({userId: z.uuid(), accessToken: z.string(), refreshToken: z.string()})
   .meta({id: 'Session'});
 
-export const platformCredentialSchema = z
+const platformCredentialSchema = z
   .object({provider: z.enum(['apple', 'google']), identityToken: z.string().min(1).max(10_000)})
   .meta({id: 'PlatformCredential'});
 

@@ -1,6 +1,6 @@
 import type {Property, PropertyType} from '../properties/endpoints.js';
 
-export type EpcBand = NonNullable<Property['epcBand']>;
+type EpcBand = NonNullable<Property['epcBand']>;
 
 export interface Sale {
   transactionId: string;

@@ -2,7 +2,7 @@ import type {z} from 'zod';
 import {createValidationError} from './ProblemError.js';
 
 /** PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate. */
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
 }
 

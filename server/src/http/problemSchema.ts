@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const problemCodeSchema = z
+const problemCodeSchema = z
   .enum([
     'validation_failed',
     'malformed_request',

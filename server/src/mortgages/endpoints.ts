@@ -28,7 +28,7 @@ const mortgageFields = {
   updatedAt: timestampSchema,
 };
 
-export const mortgageInputSchema = z
+const mortgageInputSchema = z
   .object(mortgageFields)
   .refine(({fixEnd, termEnd}) => fixEnd === null || termEnd > fixEnd, {
     path: ['termEnd'],
@@ -48,7 +48,7 @@ export const mortgageInputSchema = z
   })
   .meta({id: 'MortgageInput'});
 
-export const mortgageSchema = z.object({id: z.uuid(), ...mortgageFields}).meta({id: 'Mortgage'});
+const mortgageSchema = z.object({id: z.uuid(), ...mortgageFields}).meta({id: 'Mortgage'});
 
 export type MortgageInput = z.infer<typeof mortgageInputSchema>;
 export type Mortgage = z.infer<typeof mortgageSchema>;

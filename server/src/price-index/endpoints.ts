@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {Endpoint} from '../http/endpoint.js';
 import {timestampSchema} from '../http/fieldSchemas.js';
 
-export const priceIndexSeriesSchema = z
+const priceIndexSeriesSchema = z
   .object({
     id: z.string(),
     regionName: z.string(),
@@ -13,8 +13,6 @@ export const priceIndexSeriesSchema = z
     fetchedAt: timestampSchema,
   })
   .meta({id: 'PriceIndexSeries'});
-
-export type PriceIndexSeries = z.infer<typeof priceIndexSeriesSchema>;
 
 export const priceIndexEndpoints = {
   listPriceIndexSeries: {

@@ -10,13 +10,12 @@ const profileFields = {
   updatedAt: timestampSchema,
 };
 
-export const profileInputSchema = z.object(profileFields).meta({id: 'ProfileInput'});
+const profileInputSchema = z.object(profileFields).meta({id: 'ProfileInput'});
 
-export const profileSchema = z
+const profileSchema = z
   .object({id: z.uuid(), email: z.string(), createdAt: timestampSchema, ...profileFields})
   .meta({id: 'Profile'});
 
-export type ProfileInput = z.infer<typeof profileInputSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 
 export const profileEndpoints = {

@@ -38,7 +38,7 @@ const propertyFields = {
   updatedAt: timestampSchema,
 };
 
-export const propertyInputSchema = z
+const propertyInputSchema = z
   .object({
     ...propertyFields,
     floorAreaM2: propertyFields.floorAreaM2.default(null),

@@ -3,7 +3,7 @@ import type {Endpoint} from '../http/endpoint.js';
 
 export const stockSymbolSchema = z.enum(['GLOBAL', 'SP500', 'FTSE100']).meta({id: 'StockSymbol'});
 
-export const stockSeriesSchema = z
+const stockSeriesSchema = z
   .object({
     symbol: stockSymbolSchema,
     sourceName: z.string(),

@@ -1,10 +1,8 @@
 import {generateKeyPairSync} from 'node:crypto';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-import {expect, it, onTestFinished} from 'vitest';
+import {expect, it} from 'vitest';
 import {createTransactionSigner} from '../subscription/transactionSigner.js';
 import {spawnServer} from '../support/serverProcess.js';
+import {writeTemporaryFiles} from '../support/temporaryFiles.js';
 import {createTestDatabaseUrl} from '../support/testDatabase.js';
 
 const PEM = {type: 'pkcs8', format: 'pem'} as const;
@@ -31,8 +29,7 @@ const ENVIRONMENT = {
 
 /** Startup stops at the empty series directory at the latest, before it opens any connection. */
 async function getStartupError(environment: NodeJS.ProcessEnv): Promise<string> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'quoin-series-'));
-  onTestFinished(() => rm(directory, {recursive: true}));
+  const directory = await writeTemporaryFiles({});
   const server = spawnServer('src/main.ts', {...environment, STOCK_SERIES_DIRECTORY: directory});
   expect(await server.exited).toBe(1);
   return server.getOutput();

@@ -1,17 +1,7 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-import {afterEach, beforeEach, describe, expect, it} from 'vitest';
+import {describe, expect, it} from 'vitest';
 import rates2026 from '../../config/rate-tables/2026-27.json' with {type: 'json'};
 import {loadRateTables} from '../../src/rate-tables/loadRateTables.js';
-
-let directory: string;
-
-beforeEach(async () => {
-  directory = await mkdtemp(path.join(tmpdir(), 'quoin-rate-tables-'));
-});
-
-afterEach(() => rm(directory, {recursive: true}));
+import {writeTemporaryFiles} from '../support/temporaryFiles.js';
 
 describe('loadRateTables', () => {
   it('accepts the tables that the server ships', async () => {
@@ -48,18 +38,20 @@ describe('loadRateTables', () => {
     ],
   ])('rejects a table with %s', async (_, overrides, expectedMessage) => {
     const content = JSON.stringify({...rates2026, ...overrides});
-    await writeFile(path.join(directory, '2026-27.json'), content);
+    const directory = await writeTemporaryFiles({'2026-27.json': content});
 
     await expect(loadRateTables(directory)).rejects.toThrow(expectedMessage);
   });
 
   it('names a file that is not JSON', async () => {
-    await writeFile(path.join(directory, '2026-27.json'), '{');
+    const directory = await writeTemporaryFiles({'2026-27.json': '{'});
 
     await expect(loadRateTables(directory)).rejects.toThrow('2026-27.json');
   });
 
   it('rejects a directory without tables', async () => {
+    const directory = await writeTemporaryFiles({});
+
     await expect(loadRateTables(directory)).rejects.toThrow('No rate table found');
   });
 });

@@ -1,12 +1,12 @@
 import {execFile} from 'node:child_process';
-import {mkdtemp, readdir, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {readdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
-import {afterEach, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, it} from 'vitest';
 import {importStockSeries} from '../../src/stock-series/importStockSeries.js';
 import {loadStockSeries} from '../../src/stock-series/seriesFiles.js';
+import {writeTemporaryFiles} from '../support/temporaryFiles.js';
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/importStockSeries.ts', import.meta.url));
 const ALL_ROWS = ['GLOBAL', 'SP500', 'FTSE100'].flatMap(symbol => [
@@ -19,11 +19,9 @@ let temporaryDirectory: string;
 let outputDirectory: string;
 
 beforeEach(async () => {
-  temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'stock-series-'));
+  temporaryDirectory = await writeTemporaryFiles({});
   outputDirectory = path.join(temporaryDirectory, 'output');
 });
-
-afterEach(() => rm(temporaryDirectory, {recursive: true}));
 
 async function writeInputFile(rows: string[]): Promise<string> {
   const filePath = path.join(temporaryDirectory, 'input.csv');

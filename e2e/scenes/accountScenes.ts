@@ -3,6 +3,8 @@ import {ACCOUNTS} from './accounts';
 import {
   chooseFile,
   configureStore,
+  denyNotifications,
+  enterText,
   goBack,
   launchApp,
   openTab,
@@ -33,6 +35,11 @@ export const ACCOUNT_SCENES: SceneSequences = {
       expectedText: 'Coming up',
     },
     {
+      name: 'reminders-denied',
+      steps: [goBack, denyNotifications, press(/^Fix-end reminders/)],
+      expectedText: 'Notifications are off',
+    },
+    {
       name: 'sync-status',
       steps: [goBack, press('Sync status')],
       expectedText: 'Everything is saved',
@@ -52,6 +59,16 @@ export const ACCOUNT_SCENES: SceneSequences = {
       name: 'store-unavailable',
       steps: [goBack, configureStore({isStoreAvailable: false}), press('Change plan')],
       expectedText: "We can't load the plans",
+    },
+    {
+      name: 'account-deleted',
+      steps: [
+        press('Close'),
+        press('Delete account'),
+        enterText('Type DELETE to confirm', 'DELETE'),
+        press('Delete my account'),
+      ],
+      expectedText: 'have been deleted',
     },
   ],
   locked: [

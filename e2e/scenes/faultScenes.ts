@@ -22,7 +22,16 @@ export const FAULT_SCENES: SceneSequences = {
   sync: [
     {
       name: 'offline',
-      steps: [signInToNewAccount(ACCOUNTS.oneProperty), waitForText('· valued'), setOffline(true)],
+      steps: [
+        signInToNewAccount(ACCOUNTS.oneProperty),
+        waitForText('· valued'),
+        setOffline(true),
+        openTab('Settings'),
+        press('Sync status'),
+        press('Sync now'),
+        goBack,
+        openTab('Dashboard'),
+      ],
       expectedText: "You're offline",
     },
     {

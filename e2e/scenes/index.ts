@@ -53,4 +53,6 @@ export async function visitScenes(
       await onScene(scene);
     });
   }
+  // A stubbed request that is still in flight would fail the test as the page closes.
+  await page.unrouteAll({behavior: 'ignoreErrors'});
 }

@@ -3,6 +3,7 @@ import {
   configureStore,
   enterText,
   failApi,
+  failStorageReads,
   goBack,
   launchApp,
   openTab,
@@ -77,6 +78,11 @@ export const ONBOARDING_SCENES: SceneSequences = {
       name: 'failed',
       steps: [failApi('/properties'), launchApp],
       expectedText: "We couldn't load your portfolio",
+    },
+    {
+      name: 'storage-error',
+      steps: [failStorageReads, launchApp],
+      expectedText: "We couldn't open your saved data",
     },
   ],
   empty: [

@@ -53,7 +53,14 @@ function listFigureScenes(buildAccount: () => AccountOptions): Scene[] {
 
 export const PORTFOLIO_SCENES: SceneSequences = {
   'one-property': listFigureScenes(ACCOUNTS.oneProperty),
-  '200-properties': listFigureScenes(ACCOUNTS.twoHundredProperties),
+  '200-properties': [
+    ...listFigureScenes(ACCOUNTS.twoHundredProperties),
+    {
+      name: 'map-cluster',
+      steps: [goBack, openTab('Map'), pressFirst(/in this area/)],
+      expectedText: 'Show all',
+    },
+  ],
   oversized: listFigureScenes(ACCOUNTS.oversized),
   varied: [
     {name: 'dashboard', steps: [signInToNewAccount(ACCOUNTS.varied)], expectedText: '· valued'},

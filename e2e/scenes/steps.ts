@@ -94,3 +94,15 @@ export function stubValuations(overrides: Partial<MarketValuation>): Step {
     await route.fulfill({json: valuations.map(valuation => ({...valuation, ...overrides}))});
   });
 }
+
+export const denyNotifications: Step = page =>
+  page.evaluate(() => {
+    window.fakes.notificationScheduler.permission = 'denied';
+  });
+
+export const failStorageReads: Step = page =>
+  page.addInitScript(() => {
+    Storage.prototype.getItem = key => {
+      throw new Error(`Storage read failed: key=${key}`);
+    };
+  });

@@ -25,7 +25,9 @@ export function Card({
   children,
 }: CardProps): ReactElement {
   const {colors, isDark} = useAppTheme();
-  const borderColor = variant === 'hero' && !isDark ? colors.hero : colors.border;
+  // In the dark theme the two fills are close, so a stronger border sets the hero card apart.
+  const heroBorderColor = isDark ? colors.heroTrack : colors.hero;
+  const borderColor = variant === 'hero' ? heroBorderColor : colors.border;
   const cardStyle = [styles.card, {backgroundColor: colors[variant], borderColor}, style];
   const content = (
     <>

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1},
-  stackedAccessory: {alignItems: 'flex-start'},
+  stackedAccessory: {alignItems: 'flex-end'},
 });

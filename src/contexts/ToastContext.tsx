@@ -1,9 +1,10 @@
 import {useEffect, useMemo, useState, type PropsWithChildren, type ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FadeIn} from '../components/layout/FadeIn';
 import {Notice} from '../components/Notice';
 import {radii, spacing, TONE_COLORS, type Tone} from '../constants/theme';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useAppTheme} from '../hooks/useAppTheme';
 import {createRequiredContext} from './createRequiredContext';
 
@@ -24,6 +25,7 @@ export {useToast};
 /** Covers the header, where it hides no figure and neither the keyboard nor a footer hides it. */
 function ToastBanner({message, tone}: Toast): ReactElement {
   const {colors} = useAppTheme();
+  useAnnouncement(message);
   const top = useSafeAreaInsets().top + spacing.xs;
   const frameColors = {
     backgroundColor: colors[TONE_COLORS[tone].container],
@@ -50,8 +52,6 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
     if (toast === null) {
       return undefined;
     }
-    // iOS has no live regions.
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

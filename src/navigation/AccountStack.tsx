@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FeatureGate} from '../components/FeatureGate';
+import {useSyncAnnouncements} from '../components/sync/useSyncAnnouncements';
 import {useEntitlement} from '../hooks/useEntitlement';
 import {useReminderScheduling} from '../hooks/useReminders';
 import {ImportScreen} from '../screens/import/ImportScreen';
@@ -34,6 +35,7 @@ export function AccountStack(): ReactElement {
   const hasPlan = useEntitlement().tier !== 'none';
   usePurchaseRecovery();
   useReminderScheduling();
+  useSyncAnnouncements();
 
   return (
     <Navigator screenOptions={STACK_OPTIONS}>

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {buildProperty} from '../../../test/builders';
 import {advanceTime, renderApp} from '../../../test/renderApp';
 
@@ -26,6 +27,17 @@ describe('SyncBanner', () => {
     await renderApp({properties, isOnline: false});
 
     expect(screen.getByText("You're offline. Changes are saved on this phone.")).toBeOnTheScreen();
+  });
+
+  it('is announced to a screen reader', async () => {
+    const app = await renderApp({properties});
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await app.setOnline(false);
+
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+      ["You're offline."],
+    ]);
   });
 
   it('disappears on reconnect', async () => {

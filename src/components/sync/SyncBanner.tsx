@@ -1,7 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useAccountState} from '../../hooks/useAccount';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {formatAge} from '../../utils/format';
@@ -35,27 +34,23 @@ export function SyncBanner(): ReactElement {
   return (
     <>
       {connection !== 'online' && (
-        <View aria-live="polite">
-          <Notice
-            tone="warning"
-            icon="cloud-off-outline"
-            message={`${t(`sync.banner.${connection}`)} ${getConnectionDetail()}`}
-            action={
-              linksToPending
-                ? {label: t('sync.banner.seeChanges'), onPress: openSyncStatus}
-                : undefined
-            }
-          />
-        </View>
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message={`${t(`sync.banner.${connection}`)} ${getConnectionDetail()}`}
+          action={
+            linksToPending
+              ? {label: t('sync.banner.seeChanges'), onPress: openSyncStatus}
+              : undefined
+          }
+        />
       )}
       {refusedCount > 0 && !isOnSyncStatusScreen && (
-        <View aria-live="polite">
-          <Notice
-            {...SYNC_STATUS_APPEARANCE.refused}
-            message={t('sync.banner.refused', {count: refusedCount})}
-            action={{label: t('sync.banner.review'), onPress: openSyncStatus}}
-          />
-        </View>
+        <Notice
+          {...SYNC_STATUS_APPEARANCE.refused}
+          message={t('sync.banner.refused', {count: refusedCount})}
+          action={{label: t('sync.banner.review'), onPress: openSyncStatus}}
+        />
       )}
     </>
   );

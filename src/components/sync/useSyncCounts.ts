@@ -1,7 +1,13 @@
 import {useAccountState} from '../../hooks/useAccount';
 
+export function useRefusedCount(): number {
+  return useAccountState(
+    state => state.unsyncedChanges.filter(change => change.syncStatus === 'refused').length,
+  );
+}
+
 export function useSyncCounts(): {pendingCount: number; refusedCount: number} {
-  const changes = useAccountState(state => state.unsyncedChanges);
-  const refusedCount = changes.filter(change => change.syncStatus === 'refused').length;
-  return {pendingCount: changes.length - refusedCount, refusedCount};
+  const changeCount = useAccountState(state => state.unsyncedChanges.length);
+  const refusedCount = useRefusedCount();
+  return {pendingCount: changeCount - refusedCount, refusedCount};
 }

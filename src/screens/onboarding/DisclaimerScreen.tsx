@@ -28,8 +28,8 @@ export function DisclaimerScreen({onAccept}: {onAccept(): void}): ReactElement {
     <View style={[styles.screen, {backgroundColor: colors.hero, paddingTop: insets.top}]}>
       <StatusBar barStyle="light-content" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Stack gap={spacing.lg} style={styles.hero}>
-          {!isShortWindow && <Logo size={44} />}
+        <Stack gap={isShortWindow ? spacing.sm : spacing.lg} style={styles.hero}>
+          <Logo size={isShortWindow ? 36 : 44} />
           <AppText role="heading" variant="headline" color="onHero">
             {t('onboarding.welcome')}
           </AppText>

@@ -76,6 +76,7 @@ export function ValuationCard({holding, isReadOnly}: EditableHoldingProps): Reac
           label={t(`property.valuation.methods.${valuation.method}`)}
           value={formatPounds(valuation.consensus)}
           valueVariant="headline"
+          style={styles.estimate}
         />
         {valuation.isPending ? (
           <Badge icon="timer-sand" label={t('common.valuing')} />
@@ -95,6 +96,7 @@ export function ValuationCard({holding, isReadOnly}: EditableHoldingProps): Reac
 }
 
 const styles = StyleSheet.create({
+  estimate: {flexShrink: 1},
   footer: {
     minHeight: 36,
     alignContent: 'center',

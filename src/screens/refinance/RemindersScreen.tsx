@@ -60,6 +60,9 @@ export function RemindersScreen(): ReactElement {
               />
             </Card>
           )}
+          {!isEnabled && permission !== 'denied' && (
+            <Notice icon="bell-off-outline" message={t('refinance.reminders.off')} />
+          )}
           {isEnabled && <SectionHeader title={t('refinance.reminders.upcoming')} />}
           {isEnabled && reminders.length === 0 && (
             <Notice icon="calendar-blank-outline" message={t('refinance.reminders.none')} />

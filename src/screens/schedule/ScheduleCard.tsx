@@ -25,7 +25,7 @@ function MortgageLines({position}: {position: MortgagePosition}): ReactElement {
   ];
   return (
     <View>
-      <Row style={styles.topAligned}>
+      <Row isWrapping>
         <AppText variant="bodyStrong" style={styles.lender}>
           {lender}
         </AppText>
@@ -79,6 +79,5 @@ export function ScheduleCard({holding}: {holding: Holding}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  topAligned: {alignItems: 'flex-start'},
   lender: {flexShrink: 1},
 });

@@ -29,6 +29,7 @@ export function DeleteAccountScreen(): ReactElement {
     setIsDeleting(true);
     try {
       await deleteAccount();
+      showToast(t('settings.deleteAccount.done'), 'positive');
     } catch (error) {
       const isOffline = error instanceof ApiError && error.status === null;
       showToast(

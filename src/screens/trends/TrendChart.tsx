@@ -38,9 +38,11 @@ export function TrendChart({trend, metric, changeText, accessory}: TrendChartPro
     <>
       <View>
         <Row>
-          <View style={styles.amount}>
-            <Stat label={`${metricName} · ${selection.dateLabel}`} value={selectedAmount} />
-          </View>
+          <Stat
+            label={`${metricName} · ${selection.dateLabel}`}
+            value={selectedAmount}
+            style={styles.amount}
+          />
           {accessory}
         </Row>
         <AppText

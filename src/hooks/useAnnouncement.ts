@@ -1,0 +1,11 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Has a screen reader say `message` each time it changes. `aria-live` has no effect on iOS. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message !== null) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}

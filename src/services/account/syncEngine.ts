@@ -81,10 +81,15 @@ export function createSyncEngine(
   }
 
   async function runCycle(): Promise<void> {
+    const wasNetworkConnected = isNetworkConnected;
     try {
       await pushChanges({...context, recordRetries});
       await pullAccount(context);
       await pullStockSeries(context);
+      if (wasNetworkConnected && !isNetworkConnected) {
+        // The network dropped after the last response, so the status stays `offline`.
+        return;
+      }
       setStatus({connection: 'online'});
       cycleRetries.resetKey('failedCycle');
       if (hasBeenOffline) {

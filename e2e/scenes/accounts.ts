@@ -25,7 +25,7 @@ const VARIED_HOLDINGS: HoldingOverrides[] = [
     {fixEnd: addDaysToDate(today, -40)},
     {lender: 'Second Charge Loans', balance: 20_000, rateType: 'variable', followOnRatePct: null},
   ],
-  [{addressLine: '2 Foundry Mews', postcode: 'BT7 1QA', ownership: 'company'}],
+  [{addressLine: '2 Foundry Mews', postcode: 'ZZ9 9ZZ', ownership: 'company'}],
 ];
 
 /** A 60-character address and eight-digit amounts. Scotland has no sold prices to lower its value. */

@@ -106,6 +106,12 @@ describe('Not located', () => {
     expect(screen.queryByRole('heading', {name: 'Not located'})).toBeNull();
   });
 
+  it('explains that a Northern Ireland postcode is not mapped', async () => {
+    await openMap([{...FOUNDRY_MEWS, postcode: 'BT7 1QA', country: 'northernIreland'}]);
+
+    expect(screen.getByText("The map doesn't cover Northern Ireland")).toBeOnTheScreen();
+  });
+
   it('opens the form to correct a postcode that was not found', async () => {
     await openMap([ALBION_STREET, FOUNDRY_MEWS]);
 

@@ -20,7 +20,9 @@ export function UnlocatedRow({property, isReadOnly}: UnlocatedRowProps): ReactEl
   const isOffline = useAccountState(state => state.connection === 'offline');
   const {id: propertyId, addressLine, postcode, locationStatus} = property;
   const isPending = locationStatus === 'pending';
-  const isCorrectable = !isPending && !isReadOnly;
+  const isOutsideMap = property.country === 'northernIreland';
+  const isCorrectable = !isPending && !isReadOnly && !isOutsideMap;
+  const notFoundKey = isOutsideMap ? 'map.northernIreland' : 'map.notFound';
   const pendingKey = isOffline ? 'map.locatingWhenOnline' : 'map.locating';
 
   function openProperty(): void {
@@ -44,7 +46,7 @@ export function UnlocatedRow({property, isReadOnly}: UnlocatedRowProps): ReactEl
         )
       }
       onPress={openProperty}>
-      <Caption>{t(isPending ? pendingKey : 'map.notFound', {postcode})}</Caption>
+      <Caption>{t(isPending ? pendingKey : notFoundKey, {postcode})}</Caption>
       <SyncBadge recordId={propertyId} />
     </ListRow>
   );

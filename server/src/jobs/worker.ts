@@ -74,6 +74,15 @@ function wakeWorkersAfterQueueUnlock({events}: Runner): void {
   });
 }
 
+/** Calls `listener`, possibly several times, once the runner cannot run any more jobs. */
+function onRunnerFailure({events}: Runner, listener: () => void): void {
+  events.on('pool:fatalError', listener);
+  // The first poll registers the tasks, and the runner caches a failure of that for ever.
+  const removePollListener = (): void => void events.off('worker:getJob:error', listener);
+  events.on('worker:getJob:error', listener);
+  events.once('worker:getJob:empty', removePollListener).once('job:start', removePollListener);
+}
+
 /** Runs jobs on a pool of its own. Resolves to a function that stops it. */
 export async function startWorker(options: WorkerOptions): Promise<() => Promise<void>> {
   const {databaseUrl, logger, tasks, cronItems, jobTimeoutMs} = options;
@@ -88,9 +97,11 @@ export async function startWorker(options: WorkerOptions): Promise<() => Promise
       parsedCronItems: parseCronItems(cronItems),
     });
     wakeWorkersAfterQueueUnlock(newRunner);
-    newRunner.events.once('pool:fatalError', () => {
-      runner = undefined;
-      newRunner.stop().catch((error: unknown) => logger.warn({err: error}, 'Runner stop failed'));
+    onRunnerFailure(newRunner, () => {
+      if (runner === newRunner) {
+        runner = undefined;
+        newRunner.stop().catch((error: unknown) => logger.warn({err: error}, 'Runner stop failed'));
+      }
     });
     runner = newRunner;
   }

@@ -30,6 +30,28 @@ async function countJobs(): Promise<number> {
   return (await sql`select from graphile_worker.jobs`.execute(database)).rows.length;
 }
 
+/** Ends the connection of the first statement that fires `triggerEvent`. */
+async function terminateFirstAttempt(triggerEvent: string): Promise<void> {
+  await sql`
+    create sequence attempt_count;
+    create function terminate_first_attempt() returns trigger language plpgsql as $$
+      begin
+        if nextval('attempt_count') = 1 then
+          perform pg_terminate_backend(pg_backend_pid());
+        end if;
+        return null;
+      end $$;
+    create trigger terminate_first_attempt after ${sql.raw(triggerEvent)}
+      execute function terminate_first_attempt();
+  `.execute(database);
+  onTestFinished(async () => {
+    await sql`
+      drop function terminate_first_attempt cascade;
+      drop sequence attempt_count;
+    `.execute(database);
+  });
+}
+
 it('passes the payload to the task', async () => {
   const task = vi.fn();
   await runWorker(task);
@@ -77,20 +99,17 @@ it('runs the jobs of a queue that is locked without a running job', async () => 
   await waitUntil(async () => expect(await countJobs()).toBe(0));
 });
 
+it('recovers from a lost connection while it registers its tasks', async () => {
+  await enqueueJob(database, 'task', {});
+  await terminateFirstAttempt('insert on graphile_worker._private_tasks');
+
+  await runWorker(vi.fn());
+
+  await waitUntil(async () => expect(await countJobs()).toBe(0));
+});
+
 it('recovers from a lost connection while a job completes', async () => {
-  // Completion deletes the job's row. The sequence makes only the first attempt fail.
-  await sql`
-    create sequence completion_count;
-    create function terminate_first_completion() returns trigger language plpgsql as $$
-      begin
-        if nextval('completion_count') = 1 then
-          perform pg_terminate_backend(pg_backend_pid());
-        end if;
-        return old;
-      end $$;
-    create trigger terminate_first_completion before delete on graphile_worker._private_jobs
-      for each row execute function terminate_first_completion();
-  `.execute(database);
+  await terminateFirstAttempt('delete on graphile_worker._private_jobs');
   const task = vi.fn();
   await runWorker(task);
 

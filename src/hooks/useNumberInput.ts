@@ -8,38 +8,29 @@ export interface NumberInput<Value> {
   /** `undefined` while the text is invalid. */
   value: Value | undefined;
   isEdited: boolean;
+  /** Returns the field to `defaultText`. */
+  resetText(): void;
   /** Spread these into an AmountField or a PercentField. */
   fieldProps: {value: string; onChangeText(text: string): void; error: string | undefined};
 }
 
-/**
- * Holds a calculator field, parsed at each keystroke. It follows `defaultText` until edited.
- * `onValidChange` receives each valid value that the user enters.
- */
+/** Holds a calculator field, parsed at each keystroke. It follows `defaultText` until edited. */
 export function useNumberInput<Value>(
   schema: z.ZodType<Value, string>,
   defaultText: string,
-  onValidChange?: (value: Value) => void,
 ): NumberInput<Value> {
   const {t} = useTranslation();
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = editedText ?? defaultText;
   const {data, error} = schema.safeParse(text);
 
-  function changeText(nextText: string): void {
-    setEditedText(nextText);
-    const result = schema.safeParse(nextText);
-    if (result.success) {
-      onValidChange?.(result.data);
-    }
-  }
-
   return {
     value: data,
     isEdited: editedText !== null,
+    resetText: () => setEditedText(null),
     fieldProps: {
       value: text,
-      onChangeText: changeText,
+      onChangeText: setEditedText,
       error: error && describeFieldError(t, fieldErrorCodeSchema.parse(error.issues[0]?.message)),
     },
   };

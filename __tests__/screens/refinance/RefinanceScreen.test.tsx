@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildMortgage, buildProperty} from '../../../test/builders';
 import {advanceTime, renderApp, type RenderAppOptions} from '../../../test/renderApp';
-import {changeField, openTab} from '../../../test/screenActions';
+import {changeField, fillFields, openTab, pressButton} from '../../../test/screenActions';
 
 async function renderRefinance(options: RenderAppOptions = {}) {
   const app = await renderApp({
@@ -45,6 +45,27 @@ describe('RefinanceScreen', () => {
     await openTab('Refinance');
 
     expect(screen.getByLabelText('Equity you could release: £25,000')).toBeOnTheScreen();
+  });
+
+  it('keeps the stored target LTV when the typed text ends up out of range', async () => {
+    const app = await renderRefinance();
+    changeField('Target LTV', '12');
+    await fillFields({'Target LTV': '120'});
+
+    await app.restart();
+    await openTab('Refinance');
+
+    expect(screen.getByLabelText('Target LTV')).toHaveDisplayValue('75%');
+  });
+
+  it('applies a typed market rate to the insights after a change of tab', async () => {
+    await renderRefinance({mortgages: [buildMortgage({fixEnd: '2026-11-30'})]});
+    changeField('Market rate', '5.49');
+
+    await openTab('Dashboard');
+    await pressButton(/60% LTV/);
+
+    expect(screen.getByText(/£3,000 a year/)).toBeOnTheScreen();
   });
 
   it('shows "None today" for a rate below the market rate', async () => {

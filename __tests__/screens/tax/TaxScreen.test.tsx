@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {buildId} from '../../../test/builders';
 import {RATE_TABLES, RATES_2026} from '../../../test/rateTables';
 import {advanceTime, type RenderAppOptions, type TestApp} from '../../../test/renderApp';
-import {changeField, toggleSwitch} from '../../../test/screenActions';
+import {changeField, fillFields, toggleSwitch} from '../../../test/screenActions';
 import {LET_PROPERTY, openCalculator} from '../../../test/screenSetup';
 
 const SYNC_DURATION_MS = 5_000;
@@ -134,6 +134,35 @@ describe('the taxpayer', () => {
     await advanceTime(SYNC_DURATION_MS);
 
     expect(account.profile.otherIncome).toBe(45_000);
+  });
+
+  it('saves the income when the app state changes', async () => {
+    const app = await openTax();
+
+    changeField('Other income', '45000');
+    await app.returnToForeground();
+
+    expect(app.account.profile.otherIncome).toBe(45_000);
+  });
+
+  it('shows an income that another device saves after the typed one', async () => {
+    const app = await openTax();
+    await fillFields({'Other income': '45000'});
+    app.account.profile = {...app.account.profile, otherIncome: 80_000};
+
+    await app.returnToForeground();
+
+    expect(screen.getByLabelText('Other income')).toHaveDisplayValue('£80,000');
+  });
+
+  it('keeps unsaved text when another device saves an income', async () => {
+    const app = await openTax();
+    changeField('Other income', '45,');
+    app.account.profile = {...app.account.profile, otherIncome: 80_000};
+
+    await app.returnToForeground();
+
+    expect(screen.getByLabelText('Other income')).toHaveDisplayValue('45,');
   });
 
   it('keeps the stored income when the text is invalid', async () => {

@@ -6,6 +6,7 @@ import {Caption} from '../../components/Caption';
 import {FieldMessage} from '../../components/fields/FieldFrame';
 import {PercentField} from '../../components/fields/NumberFields';
 import {describeFieldError} from '../../components/forms/fieldErrors';
+import {toPercentText} from '../../components/forms/formatValues';
 import {IconButton} from '../../components/IconButton';
 import {Columns} from '../../components/layout/Columns';
 import {ListScreen} from '../../components/layout/ListScreen';
@@ -14,8 +15,8 @@ import {Notice} from '../../components/Notice';
 import {usePortfolio} from '../../contexts/PortfolioContext';
 import {createDecimalField, ratePctField} from '../../domain/validation/fieldSchemas';
 import {useAccountState} from '../../hooks/useAccount';
-import {useNumberInput} from '../../hooks/useNumberInput';
 import {useSaveSettings} from '../../hooks/useSaveSettings';
+import {useStoredNumberInput} from '../../hooks/useStoredNumberInput';
 import {useToday} from '../../hooks/useToday';
 import {RefinanceCard} from './RefinanceCard';
 import {RefinanceSummaryCard} from './RefinanceSummaryCard';
@@ -42,12 +43,18 @@ export function RefinanceScreen(): ReactElement {
   const today = useToday();
   const preferences = useAccountState(state => state.preferences);
   const {savePreferences} = useSaveSettings();
-  const marketRate = useNumberInput(ratePctField, `${preferences.marketRatePct}%`, marketRatePct =>
-    savePreferences({marketRatePct}),
-  );
-  const targetLtv = useNumberInput(targetLtvField, `${preferences.targetLtvPct}%`, targetLtvPct =>
-    savePreferences({targetLtvPct}),
-  );
+  const marketRate = useStoredNumberInput<number>({
+    schema: ratePctField,
+    storedValue: preferences.marketRatePct,
+    formatValue: toPercentText,
+    onSave: marketRatePct => savePreferences({marketRatePct}),
+  });
+  const targetLtv = useStoredNumberInput<number>({
+    schema: targetLtvField,
+    storedValue: preferences.targetLtvPct,
+    formatValue: toPercentText,
+    onSave: targetLtvPct => savePreferences({targetLtvPct}),
+  });
   const options = useRefinanceOptions(marketRate.value, targetLtv.value);
   useLayoutEffect(
     () => navigation.setOptions({headerRight: () => <RemindersButton />}),

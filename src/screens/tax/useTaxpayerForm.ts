@@ -1,4 +1,3 @@
-import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {NumberFieldProps} from '../../components/fields/NumberFields';
 import {getTaxpayer} from '../../domain/tax/portfolioTax';
@@ -6,8 +5,8 @@ import type {Taxpayer} from '../../domain/tax/types';
 import type {TaxBand} from '../../domain/types';
 import {allowEmpty, amountField} from '../../domain/validation/fieldSchemas';
 import {useAccountState} from '../../hooks/useAccount';
-import {useNumberInput} from '../../hooks/useNumberInput';
 import {useSaveSettings} from '../../hooks/useSaveSettings';
+import {useStoredNumberInput} from '../../hooks/useStoredNumberInput';
 import {formatAmountInput} from '../../utils/format';
 
 export interface TaxpayerForm {
@@ -20,30 +19,19 @@ export interface TaxpayerForm {
 
 const incomeField = allowEmpty(amountField, null);
 
-/**
- * Figures follow the income at each keystroke. The profile stores it only when the user leaves the
- * field or the screen, so that a half-typed amount is never synced.
- */
 export function useTaxpayerForm(): TaxpayerForm {
   const {t} = useTranslation();
   const {saveProfile} = useSaveSettings();
   const storedIncome = useAccountState(state => state.profile?.otherIncome ?? null);
   const taxBand = useAccountState(state => state.profile?.taxBand ?? 'auto');
   const isScottishTaxpayer = useAccountState(state => state.profile?.isScottishTaxpayer ?? false);
-  const income = useNumberInput(
-    incomeField,
-    storedIncome === null ? '' : formatAmountInput(storedIncome),
-  );
+  const income = useStoredNumberInput({
+    schema: incomeField,
+    storedValue: storedIncome,
+    formatValue: amount => (amount === null ? '' : formatAmountInput(amount)),
+    onSave: amount => saveProfile({otherIncome: amount}),
+  });
   const otherIncome = income.value;
-
-  function saveIncome(): void {
-    if (otherIncome !== undefined && otherIncome !== storedIncome) {
-      saveProfile({otherIncome});
-    }
-  }
-
-  const saveIncomeOnUnmount = useEffectEvent(saveIncome);
-  useEffect(() => () => saveIncomeOnUnmount(), []);
 
   const taxpayer =
     otherIncome === undefined ? null : getTaxpayer({otherIncome, taxBand, isScottishTaxpayer});
@@ -57,7 +45,6 @@ export function useTaxpayerForm(): TaxpayerForm {
       label: t('tax.inputs.otherIncome'),
       hint: missingIncomeMessage,
       error: income.fieldProps.error ?? (income.isEdited ? missingIncomeMessage : undefined),
-      onBlur: saveIncome,
     },
   };
 }

@@ -1,7 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildId, buildMortgage} from '../../../test/builders';
 import type {RenderAppOptions, TestApp} from '../../../test/renderApp';
-import {changeField, chooseDate} from '../../../test/screenActions';
+import {changeField, chooseDate, pressButton} from '../../../test/screenActions';
 import {LET_PROPERTY, openCalculator} from '../../../test/screenSetup';
 
 const CHARGED_MORTGAGE = buildMortgage({fixEnd: '2028-03-01', ercPctByYear: [2, 1]});
@@ -146,6 +146,17 @@ describe('the property chooser', () => {
     await user.press(screen.getByRole('button', {name: /1999 Mill Road/}));
 
     expect(screen.getByText('1999 Mill Road: you would keep')).toBeOnTheScreen();
+  });
+
+  it('opens one calculator on a double tap', async () => {
+    await openSale({properties: properties.slice(0, 2)});
+    const row = screen.getByRole('button', {name: /2 Mill Road/});
+    fireEvent.press(row);
+    fireEvent.press(row);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', {name: /^Which property/})).toBeOnTheScreen();
   });
 
   it('says when nothing matches', async () => {

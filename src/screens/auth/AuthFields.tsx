@@ -13,9 +13,10 @@ interface AuthFieldProps<Values extends FieldValues> extends Omit<TextFieldProps
 export function AuthField<Values extends FieldValues>({
   control,
   name,
+  onSubmitEditing,
   ...fieldProps
 }: AuthFieldProps<Values> & {label: string}): ReactElement {
-  const {field, fieldState} = useController({control, name});
+  const {field, fieldState, formState} = useController({control, name});
   return (
     <TextField
       ref={field.ref}
@@ -25,6 +26,7 @@ export function AuthField<Values extends FieldValues>({
       error={fieldState.error?.message}
       autoCapitalize="none"
       autoCorrect={false}
+      onSubmitEditing={formState.isSubmitting ? undefined : onSubmitEditing}
       {...fieldProps}
     />
   );

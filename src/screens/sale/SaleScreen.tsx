@@ -19,12 +19,20 @@ export function SaleScreen({navigation, route}: ScreenProps<'Sale'>): ReactEleme
     requestedId === undefined && ownedHoldings.length === 1
       ? ownedHoldings[0]
       : ownedHoldings.find(holding => holding.property.id === requestedId);
+
+  function openCalculator(propertyId: string): void {
+    // Unlike `navigate`, `push` would add a second screen on a double tap.
+    if (navigation.isFocused()) {
+      navigation.push('Sale', {propertyId});
+    }
+  }
+
   return ownedHolding ? (
     <SaleCalculator key={ownedHolding.property.id} ownedHolding={ownedHolding} />
   ) : (
     <PropertyChooser
       isRequestedPropertyMissing={requestedId !== undefined}
-      onChoose={propertyId => navigation.push('Sale', {propertyId})}
+      onChoose={openCalculator}
     />
   );
 }

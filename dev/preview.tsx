@@ -7,14 +7,16 @@ import {BrowserDatePicker} from './browser/BrowserDatePicker';
 import {browserFileExporter, browserFilePicker} from './browser/files';
 import {browserNetworkMonitor} from './browser/networkMonitor';
 import {createFakeBilling} from './fakes/billing';
+import {createFakeMap} from './fakes/map';
 import {createFakeNotificationScheduler} from './fakes/notificationScheduler';
 import {createFakePlatformSignIn} from './fakes/platformSignIn';
-import {FakePropertyMapView} from './fakes/PropertyMapView';
 import {createFakeTokenStorage} from './fakes/tokenStorage';
 import './preview.css';
 
 const billing = createFakeBilling();
+const map = createFakeMap();
 const notificationScheduler = createFakeNotificationScheduler();
+const fakes = {billing, map, notificationScheduler};
 
 const services: Services = {
   // Vite proxies /api to the dev server.
@@ -34,17 +36,17 @@ const services: Services = {
   haptics: {trigger: () => undefined},
   fileExporter: browserFileExporter,
   filePicker: browserFilePicker,
-  PropertyMapView: FakePropertyMapView,
+  PropertyMapView: map.PropertyMapView,
   DatePicker: BrowserDatePicker,
 };
 
 declare global {
   interface Window {
     /** Lets the browser console and the browser tests control the fakes. */
-    fakes: {billing: typeof billing; notificationScheduler: typeof notificationScheduler};
+    fakes: typeof fakes;
   }
 }
-window.fakes = {billing, notificationScheduler};
+window.fakes = fakes;
 
 const rootElement = document.getElementById('root');
 if (!rootElement) {

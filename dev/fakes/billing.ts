@@ -10,7 +10,7 @@ export interface FakeBillingOptions {
   ownedReceipt?: Receipt | null;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Changes the given options for later calls. */
   setOptions(options: FakeBillingOptions): void;
 }

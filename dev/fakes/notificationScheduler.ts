@@ -10,7 +10,7 @@ interface FakeNotificationOptions {
   promptAnswer?: 'granted' | 'denied';
 }
 
-export interface FakeNotificationScheduler extends NotificationScheduler {
+interface FakeNotificationScheduler extends NotificationScheduler {
   permission: NotificationPermission;
   scheduledNotifications: ScheduledNotification[];
   hasOpenedSystemSettings: boolean;

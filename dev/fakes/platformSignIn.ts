@@ -1,6 +1,6 @@
 import type {PlatformSignIn} from '../../src/services/interfaces';
 
-export interface FakePlatformSignInOptions {
+interface FakePlatformSignInOptions {
   provider?: PlatformSignIn['provider'];
   subject?: string;
   outcome?: 'succeeded' | 'cancelled' | 'failed';

@@ -4,6 +4,7 @@ import {
   enterText,
   failApi,
   goBack,
+  injectMapFault,
   launchApp,
   openTab,
   press,
@@ -105,6 +106,23 @@ export const FAULT_SCENES: SceneSequences = {
       name: 'stale-dashboard',
       steps: [failApi('/properties'), advanceClock(3), launchApp],
       expectedText: 'updated 3 days ago',
+    },
+  ],
+  'map-faults': [
+    {
+      name: 'map-failed',
+      steps: [
+        signInToNewAccount(ACCOUNTS.varied),
+        waitForText('· valued'),
+        injectMapFault('loadError'),
+        openTab('Map'),
+      ],
+      expectedText: "The map didn't load",
+    },
+    {
+      name: 'crash',
+      steps: [injectMapFault('renderError'), press('Try again')],
+      expectedText: 'Something went wrong',
     },
   ],
   'missing-reference-data': [

@@ -1,5 +1,6 @@
 import type {Route} from '@playwright/test';
 import type {FakeBillingOptions} from '../../dev/fakes/billing';
+import type {MapFault} from '../../dev/fakes/map';
 import type {MarketValuation, Subscription, Tier} from '../../src/domain/types';
 import {chooseCsvFile, fillField, pressButton, submitSignIn} from '../support/actions';
 import {createAccount, type AccountOptions} from '../support/api';
@@ -59,6 +60,13 @@ export function advanceClock(dayCount: number): Step {
 
 export function configureStore(options: FakeBillingOptions): Step {
   return page => page.evaluate(value => window.fakes.billing.setOptions(value), options);
+}
+
+export function injectMapFault(fault: MapFault): Step {
+  return page =>
+    page.evaluate(value => {
+      window.fakes.map.fault = value;
+    }, fault);
 }
 
 function interceptApi(path: string, handleRoute: (route: Route) => unknown): Step {

@@ -4,7 +4,7 @@ import type {Mortgage, Property, Tier} from '../../src/domain/types';
 
 export const PASSWORD = 'correct horse battery';
 
-export interface TestAccount {
+interface TestAccount {
   email: string;
   /** Calls the real API as this user, and fails unless it succeeds. */
   callApi(method: string, path: string, body?: unknown): Promise<unknown>;

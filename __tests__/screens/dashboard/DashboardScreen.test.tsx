@@ -45,6 +45,12 @@ describe('DashboardScreen', () => {
     expect(screen.getByLabelText('Tax, 2026/27: £2,640, £960 left after tax')).toBeOnTheScreen();
   });
 
+  it('shows the cover after a rate rise of 2 points', async () => {
+    await renderApp(RECORDS);
+
+    expect(screen.getByLabelText('If rates rise 2 points: 1.33× cover')).toBeOnTheScreen();
+  });
+
   it('opens the Paywall from the locked risk card on Starter', async () => {
     await renderApp({...RECORDS, tier: 'starter'});
 

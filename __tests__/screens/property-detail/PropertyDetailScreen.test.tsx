@@ -26,6 +26,16 @@ describe('PropertyDetailScreen', () => {
     expect(screen.getByText(/Your 50% share of the equity is £50,000/)).toBeOnTheScreen();
   });
 
+  it.each([
+    'Gross yield: 4.8%',
+    'Net yield, after running costs: 3.8%',
+    'Return on equity, after interest: 3.6%',
+  ])('shows "%s"', async expectedLabel => {
+    await renderDetail();
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('deletes the property after confirmation', async () => {
     const app = await renderDetail();
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import type {ComparableSale, MarketValuation, SourceStatus} from '../../../src/domain/types';
 import {buildMarketValuation, buildPriceIndexSeries, buildProperty} from '../../../test/builders';
-import {renderApp, type RenderAppOptions} from '../../../test/renderApp';
+import {advanceTime, renderApp, type RenderAppOptions} from '../../../test/renderApp';
 import {openProperty, pressButton} from '../../../test/screenActions';
 
 const property = buildProperty({purchasePrice: 200_000});
@@ -69,6 +69,24 @@ describe('ValuationCard', () => {
     expect(
       screen.getByLabelText("Floor area: The source isn't responding, so it's left out"),
     ).toBeOnTheScreen();
+  });
+
+  it('shows "Valuing…" while a source is pending', async () => {
+    await renderCard({registryValue: null, registry: buildSource('pending')});
+
+    expect(screen.getByText('Valuing…')).toBeOnTheScreen();
+  });
+
+  it('shows a pending value once the server has it, without a user action', async () => {
+    const app = await renderCard({registryValue: null, registry: buildSource('pending')});
+    app.account.valuations.set(
+      property.id,
+      buildMarketValuation(property, {registryValue: 240_000}),
+    );
+
+    await advanceTime(60_000);
+
+    expect(screen.getByLabelText(/^Sold prices: £240,000/)).toBeOnTheScreen();
   });
 
   it('shows the age of stale data', async () => {

@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import PQueue from 'p-queue';
 import type {TestProject} from 'vitest/node';
 import {
   createDatabaseIfMissing,
@@ -9,6 +10,9 @@ import {
 } from '../../dev/databaseServer.js';
 import {prepareDatabase} from '../../src/database/prepareDatabase.js';
 import {createLogger} from '../../src/logger.js';
+
+/** Each drop waits for a checkpoint, which concurrent drops share. */
+const DROP_CONCURRENCY = 20;
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -27,9 +31,10 @@ export async function setup(project: TestProject): Promise<() => Promise<void>> 
       'select datname from pg_database where starts_with(datname, $1)',
       [templateName],
     );
-    for (const {datname} of rows) {
-      await dropDatabase(replaceDatabaseName(templateUrl, datname));
-    }
+    const urls = rows.map(({datname}) => replaceDatabaseName(templateUrl, datname));
+    await new PQueue({concurrency: DROP_CONCURRENCY}).addAll(
+      urls.map(url => () => dropDatabase(url)),
+    );
   }
 
   await createDatabaseIfMissing(templateUrl);

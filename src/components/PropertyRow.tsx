@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PROPERTY_TYPE_ICONS} from '../constants/icons';
 import {spacing} from '../constants/theme';
+import {isJointlyOwned} from '../domain/ownership';
 import type {Holding} from '../domain/portfolio';
 import {useTextScaledWidth} from '../hooks/useTextScaledWidth';
 import {formatPercent, formatPounds, formatSignedPounds} from '../utils/format';
@@ -35,7 +36,7 @@ export function PropertyRow({holding, detail}: PropertyRowProps): ReactElement {
   const subtitleParts = [
     property.postcode,
     detail ?? (valuation.isPending ? t('common.valuing') : leverage),
-    property.ownershipSharePct < 100 && t('common.shareValue', {share: property.ownershipSharePct}),
+    isJointlyOwned(property) && t('common.shareValue', {share: property.ownershipSharePct}),
   ];
   const amounts = (
     <>

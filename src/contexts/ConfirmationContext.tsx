@@ -6,7 +6,7 @@ import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
 import {createRequiredContext} from './createRequiredContext';
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has a screen reader say `message` each time it changes. `aria-live` has no effect on iOS. */
+/** Announces `message` to screen readers when it changes. `aria-live` has no effect on iOS. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
     if (message !== null) {

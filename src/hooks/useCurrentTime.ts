@@ -7,11 +7,11 @@ const TICK_INTERVAL_MS = 60_000;
 /** Returns the current time, and renders again each minute and on return to the foreground. */
 export function useCurrentTime(): Date {
   const {getCurrentTime} = useServices();
-  const [, countTick] = useReducer((tickCount: number) => tickCount + 1, 0);
+  const [, incrementTickCount] = useReducer((tickCount: number) => tickCount + 1, 0);
 
   useEffect(() => {
-    const interval = setInterval(countTick, TICK_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', countTick);
+    const interval = setInterval(incrementTickCount, TICK_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', incrementTickCount);
     return () => {
       clearInterval(interval);
       subscription.remove();

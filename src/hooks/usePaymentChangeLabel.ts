@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {roundToPounds} from '../domain/rounding';
 import {formatPounds} from '../utils/format';
 
-/** Returns a function that words a change in a monthly payment: `£436 more a month`. */
+/** Returns a function that formats a change in a monthly payment: `£436 more a month`. */
 export function usePaymentChangeLabel(): (monthlyChange: number) => string {
   const {t} = useTranslation();
   return monthlyChange => {

@@ -8,14 +8,14 @@ export function useSignOut(): () => Promise<void> {
   const {t} = useTranslation();
   const {signOut} = useSession();
   const requestConfirmation = useConfirmation();
-  const unsentCount = useAccountState(state => state.unsyncedChanges.length);
+  const unsyncedCount = useAccountState(state => state.unsyncedChanges.length);
 
   return async () => {
     const isConfirmed =
-      unsentCount === 0 ||
+      unsyncedCount === 0 ||
       (await requestConfirmation({
         title: t('settings.signOut.confirmTitle'),
-        message: t('settings.signOut.unsentChanges', {count: unsentCount}),
+        message: t('settings.signOut.unsentChanges', {count: unsyncedCount}),
         confirmLabel: t('settings.signOut.confirm'),
         cancelLabel: t('settings.signOut.cancel'),
         isDestructive: true,

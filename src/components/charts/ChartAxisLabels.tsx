@@ -5,7 +5,7 @@ import {spacing, typography} from '../../constants/theme';
 import {Caption} from '../Caption';
 import {PLOT_BOTTOM, type ChartLayout} from './chartLayout';
 
-/** Larger labels would crowd out the plot. The figures above the chart scale in full. */
+/** Larger labels would leave the plot too narrow. The figures above the chart scale in full. */
 export const MAX_AXIS_FONT_SCALE = 1.25;
 const MONTH_LABEL_WIDTH = 48;
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirmation} from '../../contexts/ConfirmationContext';
 
 interface LeaveGuard {
-  /** Lets the next navigation through, once the changes are saved. */
+  /** Disables the confirmation. Call it once the changes are saved. */
   allowLeaving(): void;
 }
 

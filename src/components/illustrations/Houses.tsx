@@ -22,7 +22,7 @@ const HOUSES = [
   {roofY: 16, litWindowIndexes: [1, 2]},
 ];
 
-/** A street that fills its parent's width and stands on its own bottom edge. */
+/** A row of houses that fills its parent's width. */
 export function Houses(): ReactElement {
   const {colors} = useAppTheme();
   return (
@@ -57,7 +57,7 @@ export function Houses(): ReactElement {
   );
 }
 
-/** The street on a tinted panel, for empty states. */
+/** The houses on a tinted panel, for empty states. */
 export function FramedHouses(): ReactElement {
   const {colors} = useAppTheme();
   return (

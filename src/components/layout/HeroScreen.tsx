@@ -7,7 +7,8 @@ import {DisclaimerFooter} from '../DisclaimerFooter';
 import {SyncBanner} from '../sync/SyncBanner';
 import {FadeIn} from './FadeIn';
 import {HeroStatusBar} from './HeroStatusBar';
-import {useBottomPadding, useScrollProps} from './useScrollProps';
+import {useBottomPadding} from './useBottomPadding';
+import {useScrollProps} from './useScrollProps';
 
 interface HeroScreenProps extends PropsWithChildren {
   /** Stays in view above the scrolling content. */

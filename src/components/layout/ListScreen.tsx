@@ -6,7 +6,8 @@ import {RowGroupItem} from '../RowGroup';
 import {SyncBanner} from '../sync/SyncBanner';
 import {KeyboardAvoider} from './KeyboardAvoider';
 import {Stack} from './Stack';
-import {useBottomPadding, useScrollProps} from './useScrollProps';
+import {useBottomPadding} from './useBottomPadding';
+import {useScrollProps} from './useScrollProps';
 
 interface ListScreenProps<Item> {
   items: readonly Item[];

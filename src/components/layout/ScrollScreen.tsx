@@ -4,7 +4,8 @@ import {spacing} from '../../constants/theme';
 import {DisclaimerFooter} from '../DisclaimerFooter';
 import {SyncBanner} from '../sync/SyncBanner';
 import {KeyboardAvoider} from './KeyboardAvoider';
-import {useBottomPadding, useScrollProps} from './useScrollProps';
+import {useBottomPadding} from './useBottomPadding';
+import {useScrollProps} from './useScrollProps';
 
 /** The body of a signed-in screen: the sync banner, then spaced cards, with pull to refresh. */
 export function ScrollScreen({

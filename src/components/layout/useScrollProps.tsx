@@ -1,17 +1,8 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, useState} from 'react';
+import {useState} from 'react';
 import {RefreshControl, type ScrollViewProps} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {spacing, type ColorName} from '../../constants/theme';
+import {type ColorName} from '../../constants/theme';
 import {useAccountActions} from '../../hooks/useAccount';
 import {useAppTheme} from '../../hooks/useAppTheme';
-
-/** Returns the padding that keeps content clear of the home bar. A tab bar already does that. */
-export function useBottomPadding(): number {
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  return spacing.lg + (hasTabBar ? 0 : insets.bottom);
-}
 
 /** Returns the scroll view props of a signed-in screen: pull to refresh and keyboard behaviour. */
 export function useScrollProps(spinnerColor: ColorName = 'primary'): ScrollViewProps {

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {LIMITS} from '../../services/generated/limits';
 import {normalisePostcode, parseAmount, parseDecimal} from '../parsing';
 
-/** The `message` of every validation issue. The locale file words each code. */
+/** The `message` of every validation issue. The locale file has a message for each code. */
 export const fieldErrorCodeSchema = z.enum([
   'required',
   'textTooLong',

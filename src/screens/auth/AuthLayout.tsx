@@ -8,7 +8,7 @@ import {Houses} from '../../components/illustrations/Houses';
 import {Logo} from '../../components/illustrations/Logo';
 import {HeroStatusBar} from '../../components/layout/HeroStatusBar';
 import {KeyboardAvoider} from '../../components/layout/KeyboardAvoider';
-import {useBottomPadding} from '../../components/layout/useScrollProps';
+import {useBottomPadding} from '../../components/layout/useBottomPadding';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../constants/theme';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';

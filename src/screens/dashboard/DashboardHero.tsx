@@ -4,60 +4,16 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {HeroTiles} from '../../components/HeroTiles';
 import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/layout/Row';
 import {spacing} from '../../constants/theme';
 import {usePortfolio} from '../../contexts/PortfolioContext';
+import {isJointlyOwned} from '../../domain/ownership';
 import {roundEquityLines} from '../../domain/portfolio';
 import {roundToPounds} from '../../domain/rounding';
-import {useAddProperty} from '../../hooks/useAddProperty';
-import {useAgeLabel} from '../../hooks/useAgeLabel';
 import {useCoverLabel} from '../../hooks/useCoverLabel';
 import {getHeroAmountColor} from '../../utils/amountColor';
 import {formatPercent, formatPounds, formatSignedPounds} from '../../utils/format';
 import {useYearEquityChange} from '../trends/useYearEquityChange';
 import {QuickActions} from './QuickActions';
-
-/** Describes the oldest valuation, so that the age holds for every property. */
-function useValuationStatus(): string {
-  const {t} = useTranslation();
-  const getAgeLabel = useAgeLabel();
-  const {holdings} = usePortfolio();
-  const [oldestTimestamp] = holdings
-    .flatMap(({valuation}) => valuation.market?.computedAt ?? [])
-    .sort();
-  const isPending = holdings.some(({valuation}) => valuation.isPending);
-  return isPending || !oldestTimestamp
-    ? t('common.valuing')
-    : t('dashboard.valued', {age: getAgeLabel(oldestTimestamp)});
-}
-
-export function DashboardToolbar(): ReactElement {
-  const {t} = useTranslation();
-  const addProperty = useAddProperty();
-  const valuationStatus = useValuationStatus();
-  const propertyCount = t('common.propertyCount', {count: usePortfolio().holdings.length});
-  return (
-    <Row style={styles.toolbar}>
-      <View style={styles.shrinking}>
-        <AppText role="heading" variant="title" color="onHero">
-          {t('dashboard.title')}
-        </AppText>
-        <AppText
-          variant="caption"
-          color="onHeroSecondary"
-          maxFontSizeMultiplier={1.4}>{`${propertyCount} · ${valuationStatus}`}</AppText>
-      </View>
-      <IconButton
-        icon="plus"
-        label={t('common.addProperty')}
-        color="onHero"
-        backgroundColor="heroTile"
-        onPress={addProperty}
-      />
-    </Row>
-  );
-}
 
 function YearChange(): ReactElement | null {
   const {t} = useTranslation();
@@ -81,8 +37,8 @@ export function DashboardHero(): ReactElement {
   const getCoverLabel = useCoverLabel();
   const {holdings, totals} = usePortfolio();
   const {value, debt, equity} = roundEquityLines(totals);
-  const hasSharedProperty = holdings.some(({property}) => property.ownershipSharePct < 100);
-  const equityLabel = t(hasSharedProperty ? 'dashboard.netEquityShare' : 'dashboard.netEquity');
+  const hasJointProperty = holdings.some(({property}) => isJointlyOwned(property));
+  const equityLabel = t(hasJointProperty ? 'dashboard.netEquityShare' : 'dashboard.netEquity');
   return (
     <>
       <View>
@@ -119,7 +75,6 @@ export function DashboardHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toolbar: {paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm},
   shrinking: {flexShrink: 1},
   change: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

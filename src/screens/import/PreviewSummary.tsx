@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PlanLimitNotice} from '../../components/forms/FormNotices';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {PlanLimitNotice} from '../../components/PlanLimitNotice';
 import {ResultCard} from '../../components/ResultCard';
 import {RowGroup} from '../../components/RowGroup';
 import type {EntryStatus} from '../../domain/import/preview';
@@ -12,7 +12,7 @@ import type {ImportFile} from './FileStep';
 import {listItems, truncateCell} from './importText';
 import type {ImportReviewState} from './useImportReview';
 
-const HELD_BACK_STATUSES = ['incomplete', 'duplicate', 'overLimit', 'excluded'] as const;
+const OMITTED_STATUSES = ['incomplete', 'duplicate', 'overLimit', 'excluded'] as const;
 const SKIP_REASONS = ['notProperty', 'repeated'] as const;
 
 interface PreviewSummaryProps {
@@ -31,7 +31,7 @@ export function PreviewSummary({
   const {t} = useTranslation();
   const {tier, propertyLimit} = useEntitlement();
   const savedPropertyCount = useAccountState(state => state.properties.length);
-  const heldBackTexts = HELD_BACK_STATUSES.filter(status => counts[status] > 0).map(status =>
+  const omittedCountTexts = OMITTED_STATUSES.filter(status => counts[status] > 0).map(status =>
     t(`import.preview.${status}Count`, {count: counts[status]}),
   );
   const matchedCount = review.mapping.filter(Boolean).length;
@@ -44,7 +44,7 @@ export function PreviewSummary({
       <ResultCard
         label={t('import.preview.readyLabel', {fileName: truncateCell(file.fileName)})}
         value={t('common.propertyCount', {count: counts.ready})}
-        detail={heldBackTexts.join(' · ') || t('import.preview.nothingSaved')}
+        detail={omittedCountTexts.join(' · ') || t('import.preview.nothingSaved')}
       />
       {counts.overLimit > 0 && (
         <PlanLimitNotice

@@ -10,7 +10,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {StateMessage} from '../../components/StateMessage';
 import type {ImportRecords} from '../../domain/import/preview';
 import {useAccountState} from '../../hooks/useAccount';
-import {useReminderPermissionRequest} from '../../hooks/useReminders';
+import {useReminderPermissionRequest} from '../../hooks/useNotificationPermission';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/routeTypes';
 

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {MortgageDraft, PropertyDraft} from '../../domain/import/types';
+import {isJointlyOwned} from '../../domain/ownership';
 import {formatAmountInput, formatDate, formatRatePct} from '../../utils/format';
 
 function joinParts(parts: (string | false)[]): string {
@@ -20,7 +21,7 @@ export function summariseProperty(t: TFunction, {fields}: PropertyDraft): string
     joinParts([
       t(`common.propertyTypes.${fields.type}`),
       t(`common.ownership.${fields.ownership}`),
-      share < 100 && t('common.shareValue', {share}),
+      isJointlyOwned(fields) && t('common.shareValue', {share}),
       t('import.entry.rent', {rent: formatAmountInput(fields.monthlyRent)}),
     ]),
     joinParts([

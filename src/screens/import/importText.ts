@@ -38,7 +38,7 @@ function describeCause(t: TFunction, {code}: RowProblem): string {
   }
 }
 
-/** Names the row, the column as the file heads it, and the cell. */
+/** Names the row, the column by its header in the file, and the cell. */
 export function describeProblem(t: TFunction, problem: RowProblem): string {
   const {rowNumber, field, header, cellText} = problem;
   const message = describeCause(t, problem);

@@ -13,7 +13,7 @@ import {useEntitlement} from '../../hooks/useEntitlement';
 import {UnlocatedRow} from './UnlocatedRow';
 import type {MapContent} from './useMapContent';
 
-/** Below a longer list than this, nobody would scroll to "Not located", so it comes first. */
+/** With more located properties than this, the "Not located" section comes first. */
 const MAX_ROWS_ABOVE_UNLOCATED = 10;
 
 interface Section {

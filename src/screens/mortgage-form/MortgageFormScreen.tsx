@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
-import {MissingRecordState, PlanLimitNotice} from '../../components/forms/FormNotices';
+import {MissingRecordState} from '../../components/forms/MissingRecordState';
 import {RecordForm} from '../../components/forms/RecordForm';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {PlanLimitNotice} from '../../components/PlanLimitNotice';
 import {RowGroup} from '../../components/RowGroup';
 import {getEditableBalance} from '../../domain/validation/mortgageEdit';
 import {useAccountState} from '../../hooks/useAccount';

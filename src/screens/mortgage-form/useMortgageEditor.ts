@@ -17,7 +17,7 @@ import {
 } from '../../domain/validation/mortgageSchema';
 import {useAccountActions, useAccountState} from '../../hooks/useAccount';
 import {useEntitlement} from '../../hooks/useEntitlement';
-import {useReminderPermissionRequest} from '../../hooks/useReminders';
+import {useReminderPermissionRequest} from '../../hooks/useNotificationPermission';
 import {useToday} from '../../hooks/useToday';
 import {LIMITS} from '../../services/generated/limits';
 import {NEW_MORTGAGE_VALUES, toMortgageValues} from './mortgageValues';

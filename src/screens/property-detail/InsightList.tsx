@@ -49,7 +49,7 @@ function InsightRow({holding, insight}: HoldingProps & {insight: Insight}): Reac
   const {icon, tone, destination} = PRESENTATION_BY_KIND[kind];
   const propertyId = holding.property.id;
 
-  const openers: Record<Destination, () => void> = {
+  const navigateByDestination: Record<Destination, () => void> = {
     refinance: () => navigation.navigate('Tabs', {screen: 'Refinance'}, {pop: true}),
     stressTest: () => navigation.navigate('StressTest'),
     sale: () => navigation.navigate('Sale', {propertyId}),
@@ -79,7 +79,7 @@ function InsightRow({holding, insight}: HoldingProps & {insight: Insight}): Reac
       tone={tone}
       title={t(`insights.${kind}.title`, values)}
       subtitle={t(messageKey, values)}
-      onPress={openers[destination]}
+      onPress={navigateByDestination[destination]}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {PlanLimitNotice} from '../../components/forms/FormNotices';
 import {HeroScreen} from '../../components/layout/HeroScreen';
 import {Notice} from '../../components/Notice';
+import {PlanLimitNotice} from '../../components/PlanLimitNotice';
 import {CALCULATOR_ICONS} from '../../constants/icons';
 import {useAccountState} from '../../hooks/useAccount';
 import {useEntitlement} from '../../hooks/useEntitlement';

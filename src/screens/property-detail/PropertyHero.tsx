@@ -5,6 +5,7 @@ import {HeroTiles} from '../../components/HeroTiles';
 import {Stack} from '../../components/layout/Stack';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {spacing} from '../../constants/theme';
+import {isJointlyOwned} from '../../domain/ownership';
 import {applyShare} from '../../domain/portfolio';
 import {formatPercent, formatPounds} from '../../utils/format';
 import type {HoldingProps} from './types';
@@ -39,7 +40,7 @@ export function PropertyHero({holding}: HoldingProps): ReactElement {
           {label: t('property.grossYield'), value: formatPercent(grossYield, 1)},
         ]}
       />
-      {property.ownershipSharePct < 100 && (
+      {isJointlyOwned(property) && (
         <AppText color="onHeroSecondary">
           {t('property.shareNote', {
             share: property.ownershipSharePct,

@@ -15,6 +15,7 @@ import {StatColumns} from '../../components/StatColumns';
 import {radii, spacing} from '../../constants/theme';
 import {addDaysToDate, countDaysBetween} from '../../domain/dates';
 import type {MortgagePosition} from '../../domain/mortgage';
+import {isJointlyOwned} from '../../domain/ownership';
 import type {RefinanceOption} from '../../domain/refinance';
 import {roundToPounds} from '../../domain/rounding';
 import type {IsoDate} from '../../domain/types';
@@ -51,8 +52,7 @@ function RefinanceHeading({option, rank, today}: RefinanceCardProps): ReactEleme
         describeRate(position, today, t),
     ),
     openPositions.length === 0 && t('common.noMortgage'),
-    property.ownershipSharePct < 100 &&
-      t('refinance.wholeProperty', {share: property.ownershipSharePct}),
+    isJointlyOwned(property) && t('refinance.wholeProperty', {share: property.ownershipSharePct}),
   ].filter(Boolean);
   return (
     <Row style={styles.heading}>

@@ -11,7 +11,10 @@ import {useServices} from '../../contexts/ServicesContext';
 import {toIsoDate} from '../../domain/dates';
 import {listReminders} from '../../domain/reminders';
 import {useAccountState} from '../../hooks/useAccount';
-import {useNotificationPermission, useReminderPermissionRequest} from '../../hooks/useReminders';
+import {
+  useNotificationPermission,
+  useReminderPermissionRequest,
+} from '../../hooks/useNotificationPermission';
 import {useSaveSettings} from '../../hooks/useSaveSettings';
 import {formatDate} from '../../utils/format';
 

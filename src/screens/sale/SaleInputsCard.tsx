@@ -5,6 +5,7 @@ import {Card} from '../../components/Card';
 import {DateField} from '../../components/fields/DateField';
 import {AmountField, PercentField} from '../../components/fields/NumberFields';
 import {Columns} from '../../components/layout/Columns';
+import {isJointlyOwned} from '../../domain/ownership';
 import type {Property} from '../../domain/types';
 import type {SaleForm} from './useSaleForm';
 
@@ -24,7 +25,7 @@ export function SaleInputsCard({
         <PercentField label={t('sale.lines.agentFee')} {...form.agentFeePct.fieldProps} />
         <AmountField label={t('sale.lines.legalCosts')} {...form.legalCosts.fieldProps} />
       </Columns>
-      {property.ownershipSharePct < 100 && <Caption>{t('sale.inputs.wholeProperty')}</Caption>}
+      {isJointlyOwned(property) && <Caption>{t('sale.inputs.wholeProperty')}</Caption>}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
 import {Card} from '../../components/Card';
 import {LineItem} from '../../components/LineItem';
+import {isJointlyOwned} from '../../domain/ownership';
 import type {SaleLine, SaleResult} from '../../domain/sale';
 import type {Property} from '../../domain/types';
 import {formatPounds} from '../../utils/format';
@@ -27,7 +28,7 @@ export function SaleLinesCard({
   }
 
   return (
-    <Card title={share < 100 ? t('sale.result.share', {share}) : undefined}>
+    <Card title={isJointlyOwned(property) ? t('sale.result.share', {share}) : undefined}>
       {lines.map(({name, amount}) => (
         <LineItem key={name} label={getLabel(name)} value={formatPounds(amount)} />
       ))}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ResultCard} from '../../components/ResultCard';
+import {isJointlyOwned} from '../../domain/ownership';
 import type {SaleResult} from '../../domain/sale';
 import type {Property} from '../../domain/types';
 import {formatPounds} from '../../utils/format';
@@ -31,7 +32,9 @@ export function SaleResultCard({property, sale}: SaleResultCardProps): ReactElem
       label={t(`sale.result.${sale.tax.kind}.${isShortfall ? 'shortfall' : 'proceeds'}`, {address})}
       value={formatPounds(Math.abs(sale.netCash))}
       valueColor={isShortfall ? 'onHeroNegative' : 'onHero'}
-      detail={share < 100 ? `${t('sale.result.share', {share})} · ${taxDetail}` : taxDetail}
+      detail={
+        isJointlyOwned(property) ? `${t('sale.result.share', {share})} · ${taxDetail}` : taxDetail
+      }
     />
   );
 }

@@ -8,6 +8,7 @@ import {Card} from '../../components/Card';
 import {Row} from '../../components/layout/Row';
 import {StatColumns} from '../../components/StatColumns';
 import type {MortgagePosition} from '../../domain/mortgage';
+import {isJointlyOwned} from '../../domain/ownership';
 import type {Holding} from '../../domain/portfolio';
 import {useCoverLabel} from '../../hooks/useCoverLabel';
 import {useToday} from '../../hooks/useToday';
@@ -49,7 +50,7 @@ export function ScheduleCard({holding}: {holding: Holding}): ReactElement {
     property.postcode,
     `${t(`common.propertyTypes.${property.type}`)}, ${t('schedule.bedrooms', {count: property.bedrooms})}`,
     t(`common.ownership.${property.ownership}`),
-    property.ownershipSharePct < 100 && t('common.shareValue', {share: property.ownershipSharePct}),
+    isJointlyOwned(property) && t('common.shareValue', {share: property.ownershipSharePct}),
   ];
   const stats = [
     {label: t('schedule.value'), value: formatPounds(holding.value)},

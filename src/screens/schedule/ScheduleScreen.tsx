@@ -9,6 +9,7 @@ import {NoPropertiesScreen} from '../../components/NoPropertiesScreen';
 import {Notice} from '../../components/Notice';
 import {ResultCard} from '../../components/ResultCard';
 import {usePortfolio} from '../../contexts/PortfolioContext';
+import {isJointlyOwned} from '../../domain/ownership';
 import {calculateSchedule} from '../../domain/schedule/schedule';
 import {writeScheduleCsv} from '../../domain/schedule/scheduleCsv';
 import {useCoverLabel} from '../../hooks/useCoverLabel';
@@ -48,7 +49,7 @@ export function ScheduleScreen(): ReactElement {
           ]}
         />
       </ResultCard>
-      {holdings.some(({property}) => property.ownershipSharePct < 100) && (
+      {holdings.some(({property}) => isJointlyOwned(property)) && (
         <Notice message={t('schedule.wholeAmounts')} />
       )}
       {holdings.some(({valuation}) => valuation.isPending) && (

@@ -9,8 +9,8 @@ import {RowGroup} from '../../components/RowGroup';
 import {useServices} from '../../contexts/ServicesContext';
 import {useAccountState} from '../../hooks/useAccount';
 import {useEntitlement} from '../../hooks/useEntitlement';
+import {useNotificationPermission} from '../../hooks/useNotificationPermission';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
-import {useNotificationPermission} from '../../hooks/useReminders';
 import {useSignOut} from '../../hooks/useSignOut';
 import {ExportRow} from './ExportRow';
 import {PlanCard} from './PlanCard';
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
   const signOut = useSignOut();
   const hasPlan = useEntitlement().tier !== 'none';
   const email = useAccountState(state => state.profile?.email);
-  const unsentCount = useAccountState(state => state.unsyncedChanges.length);
+  const unsyncedCount = useAccountState(state => state.unsyncedChanges.length);
   const areRemindersEnabled = useAccountState(state => state.preferences.areRemindersEnabled);
   const areRemindersOn = useNotificationPermission() === 'granted' && areRemindersEnabled;
 
@@ -68,7 +68,7 @@ export function SettingsScreen(): ReactElement {
         <SettingsRow
           icon="cloud-sync-outline"
           title={t('common.screens.SyncStatus')}
-          value={unsentCount > 0 ? t('settings.unsentCount', {count: unsentCount}) : undefined}
+          value={unsyncedCount > 0 ? t('settings.unsentCount', {count: unsyncedCount}) : undefined}
           onPress={() => navigation.navigate('SyncStatus')}
         />
       </RowGroup>

@@ -43,7 +43,7 @@ export function ComparisonChartCard({
     property: formatSelectedTotal(propertySide),
     index: formatSelectedTotal(indexSide),
   };
-  // Measured on today's totals, so that the layout holds still while the marker moves.
+  // Measured on today's totals, so that the layout does not shift while the marker moves.
   const totalWidth = estimateMinTextWidth(
     [propertySide.total, indexSide.total].map(formatPounds),
     'title',

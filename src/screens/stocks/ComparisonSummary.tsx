@@ -11,7 +11,7 @@ import {ComparisonChartCard} from './ComparisonChartCard';
 import {LeadCard} from './LeadCard';
 import {PropertyTotalCard} from './PropertyTotalCard';
 
-/** A monthly import of the series is not stale. */
+/** Longer than a month, so that a monthly import of the series causes no warning. */
 const STALE_AFTER_DAYS = 35;
 
 /** Everything above the per-property breakdown. */

@@ -8,6 +8,7 @@ import {Row} from '../../components/layout/Row';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Touchable} from '../../components/Touchable';
 import {spacing} from '../../constants/theme';
+import {isJointlyOwned} from '../../domain/ownership';
 import {roundToPounds} from '../../domain/rounding';
 import {MINIMUM_COVER, type StressedHolding} from '../../domain/stress';
 import {useCoverLabel} from '../../hooks/useCoverLabel';
@@ -38,7 +39,7 @@ export function StressedPropertyRow({
           : 'stress.flags.turnsNegative',
       ),
     lenderCover !== cover && t('stress.lenderCover', {cover: lenderCover}),
-    property.ownershipSharePct < 100 && t('common.shareValue', {share: property.ownershipSharePct}),
+    isJointlyOwned(property) && t('common.shareValue', {share: property.ownershipSharePct}),
   ].filter(Boolean);
 
   return (

@@ -4,7 +4,7 @@ import {Caption} from '../../components/Caption';
 import {Card} from '../../components/Card';
 import {StatColumns} from '../../components/StatColumns';
 import {usePortfolio} from '../../contexts/PortfolioContext';
-import {OWNERSHIPS} from '../../domain/ownership';
+import {isJointlyOwned, OWNERSHIPS} from '../../domain/ownership';
 import {
   calculatePortfolioTax,
   filterByOwnership,
@@ -16,7 +16,7 @@ export function CurrentOwnershipCard({scenario}: {scenario: TaxScenario}): React
   const {t} = useTranslation();
   const {ownedHoldings} = usePortfolio();
   const {totalTax, profitAfterTax} = calculatePortfolioTax(scenario);
-  const hasSharedProperty = ownedHoldings.some(({property}) => property.ownershipSharePct < 100);
+  const hasJointProperty = ownedHoldings.some(({property}) => isJointlyOwned(property));
   const descriptions = OWNERSHIPS.flatMap(ownership => {
     const count = filterByOwnership(ownedHoldings, ownership).length;
     return count > 0 ? t(`tax.asOwned.${ownership}`, {count}) : [];
@@ -35,7 +35,7 @@ export function CurrentOwnershipCard({scenario}: {scenario: TaxScenario}): React
         ]}
       />
       <Caption>
-        {[...descriptions, ...(hasSharedProperty ? [t('tax.asOwned.share')] : [])].join(' ')}
+        {[...descriptions, ...(hasJointProperty ? [t('tax.asOwned.share')] : [])].join(' ')}
       </Caption>
     </Card>
   );

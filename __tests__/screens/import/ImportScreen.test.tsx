@@ -16,6 +16,15 @@ describe('choosing a file', () => {
     expect(fakes.fileExporter.sharedFiles[0]?.content).toMatch(/^\uFEFFAddress,Postcode,/);
   });
 
+  it('opens one picker on a double tap', async () => {
+    const pickFile = jest.fn(() => new Promise<null>(() => undefined));
+    await importFile('', {services: {filePicker: {pickFile}}});
+
+    await pressButton('Choose a CSV file');
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
+  });
+
   it('shows no error when the picker is cancelled', async () => {
     await importFile('', {services: {filePicker: createFakeFilePicker()}});
 

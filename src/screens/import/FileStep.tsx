@@ -36,12 +36,12 @@ export function FileStep({onRead}: {onRead(file: ImportFile): void}): ReactEleme
   const [fileError, setFileError] = useState<FileError | null>(null);
 
   async function chooseFile(): Promise<void> {
+    setIsReading(true);
     try {
       const pickedFile = await filePicker.pickFile();
       if (!pickedFile) {
         return;
       }
-      setIsReading(true);
       const {sheet, error} = await readFile(pickedFile);
       if (error) {
         setFileError(error);

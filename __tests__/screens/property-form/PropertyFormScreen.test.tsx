@@ -121,12 +121,21 @@ describe('adding a property', () => {
     expect(getSaveButton()).toBeEnabled();
   });
 
-  it('keeps the values after a failed save, and saves once on the retry', async () => {
+  it('reports a failed save', async () => {
+    const {device} = await openNewPropertyForm();
+    await fillRequiredFields();
+    device.keyValueStorage.remainingWriteCount = 0;
+
+    await pressButton('Save property');
+
+    expect(screen.getByText(/^We couldn't save that/)).toBeOnTheScreen();
+  });
+
+  it('saves the same values once on a retry after a failed save', async () => {
     const {account, device} = await openNewPropertyForm();
     await fillRequiredFields();
     device.keyValueStorage.remainingWriteCount = 0;
     await pressButton('Save property');
-    expect(screen.getByText(/^We couldn't save that/)).toBeOnTheScreen();
 
     device.keyValueStorage.remainingWriteCount = Infinity;
     await pressButton('Save property');

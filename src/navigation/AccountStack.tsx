@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FeatureGate} from '../components/FeatureGate';
 import {useSyncAnnouncements} from '../components/sync/useSyncAnnouncements';
@@ -28,18 +28,26 @@ import {TabNavigator} from './TabNavigator';
 
 const {Navigator, Group, Screen} = RootStack;
 const NO_HEADER = {headerShown: false};
+const FORM_ROUTE_NAMES = ['PropertyForm', 'MortgageForm', 'Import'];
 
 /** Without a plan, only the Paywall and Settings are registered. */
 export function AccountStack(): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'common.screens'});
-  const hasPlan = useEntitlement().tier !== 'none';
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  // An open form outlasts the plan, so that the user can renew without losing what they typed.
+  const hasPlanRoutes = useEntitlement().tier !== 'none' || isFormOpen;
   usePurchaseRecovery();
   useReminderScheduling();
   useSyncAnnouncements();
 
   return (
-    <Navigator screenOptions={STACK_OPTIONS}>
-      {hasPlan ? (
+    <Navigator
+      screenOptions={STACK_OPTIONS}
+      screenListeners={{
+        state: ({data}) =>
+          setIsFormOpen(data.state.routes.some(({name}) => FORM_ROUTE_NAMES.includes(name))),
+      }}>
+      {hasPlanRoutes ? (
         <Group>
           <Screen name="Tabs" component={TabNavigator} options={NO_HEADER} />
           <Screen name="PropertyDetail" component={PropertyDetailScreen} options={NO_HEADER} />
@@ -103,7 +111,7 @@ export function AccountStack(): ReactElement {
           />
         </Group>
       )}
-      <Group navigationKey={hasPlan ? 'withPlan' : 'withoutPlan'}>
+      <Group navigationKey={hasPlanRoutes ? 'withPlan' : 'withoutPlan'}>
         <Screen name="SyncStatus" component={SyncStatusScreen} options={{title: t('SyncStatus')}} />
         <Screen
           name="DataSources"
